@@ -1,0 +1,13 @@
+import * as z from 'zod/mini';
+
+/** A collection that did not load whole. It is stored until the user answers the notice. */
+export const storageProblemSchema = z.object({
+  /** The collection name. */
+  id: z.string(),
+  /**
+   * `corrupt` and `invalid-records`: the payload was copied to a `.bak` key.
+   * `unavailable`: no copy exists, so the collection's key is not written.
+   */
+  kind: z.enum(['corrupt', 'invalid-records', 'unavailable']),
+});
+export type StorageProblem = z.infer<typeof storageProblemSchema>;
