@@ -1,0 +1,4 @@
+export interface Lifecycle {
+  /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscribe function. */
+  subscribe(listener: (isForeground: boolean) => void): () => void;
+}

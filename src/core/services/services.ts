@@ -1,0 +1,21 @@
+import type { BuildConfig } from './build-config/build-config';
+import type { Clock } from './clock/clock';
+import type { DateTimePicker } from './date-time-picker/date-time-picker';
+import type { KeyValueStorage } from './key-value-storage/key-value-storage';
+import type { Lifecycle } from './lifecycle/lifecycle';
+import type { MailService } from './mail/mail-service';
+import type { NotificationService } from './notifications/notification-service';
+import type { SystemSettings } from './system-settings/system-settings';
+
+/** Everything that differs between the phone and development. An entry point supplies it. */
+export interface Services {
+  buildConfig: BuildConfig;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  storage: KeyValueStorage;
+  notifications: NotificationService;
+  mail: MailService;
+  systemSettings: SystemSettings;
+  DateTimePicker: DateTimePicker;
+  createId(): string;
+}

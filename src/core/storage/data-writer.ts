@@ -1,0 +1,67 @@
+import { COLLECTION_NAMES, type AppData, type CollectionName } from '@/core/domain/app-data';
+import type { KeyValueStorage } from '@/core/services/key-value-storage/key-value-storage';
+import { diffData, mergeChanges, type Changes } from './changes';
+import { FORMAT_VERSION, FORMAT_VERSION_KEY, PENDING_CHANGES_KEY } from './keys';
+import type { LoadedData } from './load-data';
+
+/** Calls run in order. A call that rejects loses nothing: the next call writes its changes too. */
+export interface DataWriter {
+  /** Makes `data` durable with one atomic write of the changed records. */
+  writeChanges(data: AppData): Promise<void>;
+  /** Does `writeChanges`, then rewrites each changed collection and clears the pending changes. */
+  writeCollections(data: AppData): Promise<void>;
+}
+
+function isWritable(data: AppData, name: CollectionName): boolean {
+  return !data.storageProblems.some(({ id, kind }) => id === name && kind === 'unavailable');
+}
+
+export function createDataWriter(storage: KeyValueStorage, loaded: LoadedData): DataWriter {
+  let previousData = loaded.data;
+  let pendingChanges = loaded.pendingChanges;
+  let storedChanges: Changes | undefined;
+  let isVersionStored = false;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function enqueue(write: () => Promise<void>): Promise<void> {
+    const result = queue.then(write);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  async function storePendingChanges(): Promise<void> {
+    if (pendingChanges === storedChanges) return;
+    if (Object.keys(pendingChanges).length === 0) await storage.removeItem(PENDING_CHANGES_KEY);
+    else await storage.setItem(PENDING_CHANGES_KEY, JSON.stringify(pendingChanges));
+    storedChanges = pendingChanges;
+  }
+
+  async function writeChanges(data: AppData): Promise<void> {
+    if (data !== previousData) {
+      pendingChanges = mergeChanges(pendingChanges, diffData(previousData, data));
+      previousData = data;
+    }
+    if (!isVersionStored) {
+      await storage.setItem(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
+      isVersionStored = true;
+    }
+    await storePendingChanges();
+  }
+
+  async function writeCollections(data: AppData): Promise<void> {
+    await writeChanges(data);
+    const remainingChanges: Changes = {};
+    for (const name of COLLECTION_NAMES) {
+      if (!pendingChanges[name]) continue;
+      if (isWritable(data, name)) await storage.setItem(name, JSON.stringify(data[name]));
+      else remainingChanges[name] = pendingChanges[name];
+    }
+    pendingChanges = remainingChanges;
+    await storePendingChanges();
+  }
+
+  return {
+    writeChanges: (data) => enqueue(() => writeChanges(data)),
+    writeCollections: (data) => enqueue(() => writeCollections(data)),
+  };
+}
