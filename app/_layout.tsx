@@ -1,0 +1,21 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ToastHost } from '@/ui/components/toast-host';
+import { NavigationTheme } from '@/ui/navigation/navigation-theme';
+
+/** A screen opened by a link has the tabs under it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <NavigationTheme>
+      <BottomSheetModalProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </NavigationTheme>
+  );
+}

@@ -1,0 +1,2 @@
+export { LoadFailureScreen } from './load-failure-screen';
+export { useStoreLoader } from './use-store-loader';

@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../theme';
+import { AppText } from './app-text';
+
+interface SectionHeaderProps {
+  title: string;
+  /** Secondary text at the trailing edge, such as a count. */
+  detail?: string;
+  /** A control at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function SectionHeader({ title, detail, children }: SectionHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {detail ? (
+        <AppText variant="caption" color="textSecondary">
+          {detail}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  title: { flex: 1 },
+});

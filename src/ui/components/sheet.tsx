@@ -1,0 +1,107 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, radius, spacing } from '../theme';
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps {
+  title: string;
+  /** Called when the user dismisses the sheet. The caller must then unmount it. */
+  onClose: () => void;
+  /** Set to false when the content has its own vertical gesture, such as a picker wheel. */
+  isContentDraggable?: boolean;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.45}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+/**
+ * A draggable sheet that is open while it is mounted. Its content renders in a portal outside the
+ * navigator, so it must use `router` and not navigation hooks.
+ */
+export function Sheet({
+  title,
+  onClose,
+  isContentDraggable = true,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // The library also reports the closing animation that follows an unmount.
+      onDismiss={() => isMountedRef.current && onClose()}
+      // An accessible container would hide its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
+      topInset={insets.top + spacing.sm}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: { backgroundColor: colors.background, borderRadius: radius.sheet },
+  handle: { width: 36, backgroundColor: colors.controlBorder, opacity: 0.5 },
+  content: { paddingHorizontal: spacing.screen, gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/app-text';
+import { Button } from '../components/button';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
+import { goBack } from './go-back';
+
+/** The Cancel and Save header of a modal editor. */
+export function EditorHeader({
+  title,
+  onSave,
+}: {
+  title: string;
+  onSave: () => void;
+}): ReactElement {
+  return (
+    <View style={styles.header}>
+      <Button variant="plain" isCompact label="Cancel" onPress={goBack} />
+      <AppText
+        role="heading"
+        variant="heading"
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <Button isCompact label="Save" onPress={onSave} style={styles.save} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingLeft: spacing.xxs,
+    paddingRight: spacing.screen,
+    paddingVertical: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  title: { flex: 1, paddingLeft: spacing.xs },
+  save: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,84 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/app-text';
+import { Icon, type IconComponent } from '../components/icon';
+import { playHaptic, PressableScale } from '../motion';
+import { createStyles, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../theme';
+import { useTabBarOffset } from './tab-bar-metrics';
+
+export interface TabDefinition {
+  routeName: string;
+  label: string;
+  icon: IconComponent;
+}
+
+type FloatingTabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'> & {
+  tabs: TabDefinition[];
+};
+
+export function FloatingTabBar({ state, navigation, tabs }: FloatingTabBarProps): ReactElement {
+  const styles = useStyles();
+  const bottom = useTabBarOffset();
+
+  function selectTab(routeName: string): void {
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    playHaptic('selection');
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { bottom }]}>
+      {tabs.map(({ routeName, label, icon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName;
+        const color = isSelected ? 'onPrimary' : 'textSecondary';
+        return (
+          <PressableScale
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => selectTab(routeName)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Icon icon={icon} size={22} color={color} />
+            <AppText variant="micro" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {label}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const BAR_RADIUS = 28;
+const BAR_PADDING = 6;
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    height: sizes.tabBar,
+    padding: BAR_PADDING,
+    flexDirection: 'row',
+    borderRadius: BAR_RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: BAR_RADIUS - BAR_PADDING,
+  },
+  selectedTab: { backgroundColor: colors.primary },
+}));

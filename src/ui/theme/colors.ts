@@ -1,0 +1,56 @@
+export const lightColors = {
+  background: '#FBFAF5',
+  surface: '#FFFDF9',
+  inputBackground: '#F0EFE7',
+  textPrimary: '#252B26',
+  textSecondary: '#5C665F',
+  separator: 'rgba(44, 63, 53, 0.13)',
+  controlBorder: '#7C8A80',
+  primary: '#1D5A43',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E4F0E8',
+  accent: '#8A5A00',
+  accentContainer: '#FBF0D3',
+  /** Decorative gold for marks and fills. Never used for text. */
+  highlight: '#E9B949',
+  /** Decorative green for meters and bars. Never used for text. */
+  chartFill: '#79A98D',
+  destructive: '#A04435',
+  onDestructive: '#FFFFFF',
+  destructiveContainer: '#F5E3DC',
+  inverseSurface: '#252B26',
+  onInverseSurface: '#F2F5EF',
+  inversePrimary: '#8DD2AD',
+  controlThumb: '#FFFFFF',
+  selectedSegment: '#FFFFFF',
+  scrim: '#0B100D',
+};
+
+export type ColorName = keyof typeof lightColors;
+export type Colors = Record<ColorName, string>;
+
+export const darkColors: Colors = {
+  background: '#101713',
+  surface: '#1A261E',
+  inputBackground: '#223027',
+  textPrimary: '#F2F5EF',
+  textSecondary: '#A9B7AD',
+  separator: 'rgba(218, 239, 226, 0.13)',
+  controlBorder: '#7F9186',
+  primary: '#8DD2AD',
+  onPrimary: '#10241A',
+  primaryContainer: '#203B2C',
+  accent: '#F0CB75',
+  accentContainer: '#3B3218',
+  highlight: '#E9B949',
+  chartFill: '#5F9A79',
+  destructive: '#EE907B',
+  onDestructive: '#2B120D',
+  destructiveContainer: '#4A2C27',
+  inverseSurface: '#F2F5EF',
+  onInverseSurface: '#252B26',
+  inversePrimary: '#1D5A43',
+  controlThumb: '#FFFFFF',
+  selectedSegment: '#36493C',
+  scrim: '#000000',
+};
