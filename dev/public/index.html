@@ -1,0 +1,49 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Pet Do List</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        color-scheme: light dark;
+        background: light-dark(#e8e7df, #070b09);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        max-width: 440px;
+        margin: 0 auto;
+        overflow: hidden;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      /* iOS grows a multiline input with its text. */
+      textarea {
+        field-sizing: content;
+      }
+      /* react-native-safe-area-context reads its insets from the padding of this element. */
+      body > div[style*='safe-area-inset'] {
+        padding: 59px 0 34px !important;
+      }
+      @media (max-height: 700px) {
+        body > div[style*='safe-area-inset'] {
+          padding: 20px 0 0 !important;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,76 @@
+import type { NewTaskInput } from '@/core/domain/task-edits';
+
+/** Tasks that histories and bulk data are drawn from. */
+export const SAMPLE_TASKS: NewTaskInput[] = [
+  { title: 'Send the invoice', listId: 'work', effort: 'medium' },
+  { title: 'Reply to the landlord', effort: 'small' },
+  { title: 'Clear out the fridge', listId: 'home', effort: 'medium' },
+  { title: 'Buy coffee beans', listId: 'errands', effort: 'tiny' },
+  { title: 'Prepare the quarterly review', listId: 'work', effort: 'large' },
+  { title: 'Book a haircut', effort: 'tiny' },
+  { title: 'Change the bed sheets', listId: 'home', effort: 'small' },
+  { title: 'Post the parcel', listId: 'errands', effort: 'small' },
+  { title: 'Write up the meeting notes', listId: 'work', effort: 'small' },
+  { title: 'Fix the bike light', listId: 'home', effort: 'small' },
+  { title: 'Call Grandma', effort: 'small' },
+  { title: 'Sort the tax papers', effort: 'large' },
+  { title: 'Pick up the prescription', listId: 'errands', effort: 'small' },
+  { title: 'Review the design proposal', listId: 'work', effort: 'medium' },
+  { title: 'Vacuum the stairs', listId: 'home', effort: 'small' },
+  { title: 'Renew the car insurance', effort: 'medium' },
+  { title: 'Book a table at the café', effort: 'tiny' },
+  { title: 'File the expenses', listId: 'work', effort: 'small' },
+  { title: 'Repot the fern', listId: 'home', effort: 'medium' },
+  { title: 'Order printer ink', listId: 'errands', effort: 'tiny' },
+  { title: 'Plan next week’s meals', listId: 'home', effort: 'medium' },
+  { title: 'Tidy the garage', listId: 'home', effort: 'large' },
+  { title: 'Update the roadmap', listId: 'work', effort: 'medium' },
+  { title: 'Back up the photos', effort: 'small' },
+];
+
+/** The open tasks of the `typical` scenario. `dayOffset` is the due date relative to today. */
+export const TYPICAL_OPEN_TASKS: (NewTaskInput & { dayOffset?: number })[] = [
+  { title: 'Call the dentist', dayOffset: 0, dueTime: '14:30', priority: 'high', reminderOn: true },
+  {
+    title: 'Water the plants',
+    listId: 'home',
+    dayOffset: 0,
+    effort: 'tiny',
+    repeatRule: { kind: 'everyN', interval: 3 },
+  },
+  {
+    title: 'Send the project update',
+    listId: 'work',
+    dayOffset: 0,
+    effort: 'medium',
+    priority: 'medium',
+  },
+  { title: 'Pick up groceries', listId: 'errands', dayOffset: 0, notes: 'Oat milk, lemons, rice' },
+  {
+    title: 'Evening stretch',
+    dayOffset: 0,
+    dueTime: '21:00',
+    effort: 'tiny',
+    repeatRule: { kind: 'daily' },
+  },
+  { title: 'Return the library books', listId: 'errands', dayOffset: -2 },
+  {
+    title: 'Draft the project outline',
+    listId: 'work',
+    dayOffset: 1,
+    dueTime: '10:00',
+    effort: 'large',
+    priority: 'high',
+    reminderOn: true,
+  },
+  { title: 'Take out the recycling', listId: 'home', dayOffset: 1, repeatRule: { kind: 'weekly' } },
+  { title: 'Book a train for the weekend', dayOffset: 4, effort: 'medium', priority: 'low' },
+  {
+    title: 'Pay rent',
+    listId: 'home',
+    dayOffset: 17,
+    effort: 'tiny',
+    repeatRule: { kind: 'monthly' },
+  },
+  { title: 'Learn to make focaccia', listId: 'home', effort: 'large' },
+];
