@@ -1,0 +1,55 @@
+import type { LocalDate } from './local-date';
+import { comparePriority, EFFORT_POINTS, getOccurrenceDate, isDueOn, type Task } from './task';
+
+export type TaskComparator = (first: Task, second: Task) => number;
+
+/** Ascending order of `LocalDate` or `LocalTime` values, with undefined last. */
+function compareOptional(first: string | undefined, second: string | undefined): number {
+  if (first === second) return 0;
+  if (first === undefined) return 1;
+  if (second === undefined) return -1;
+  return first < second ? -1 : 1;
+}
+
+/** Order within one day: timed tasks by time, then higher priority, then the older task. */
+export function compareWithinDay(first: Task, second: Task): number {
+  return (
+    compareOptional(first.dueTime, second.dueTime) ||
+    comparePriority(first, second) ||
+    first.createdAt - second.createdAt
+  );
+}
+
+/** Orders by the occurrence date on `today`, with undated tasks last, then by `compareWithinDay`. */
+export function createDueDateComparator(today: LocalDate): TaskComparator {
+  return (first, second) =>
+    compareOptional(getOccurrenceDate(first, today), getOccurrenceDate(second, today)) ||
+    compareWithinDay(first, second);
+}
+
+/** Orders by higher priority, then by due date. */
+export function createPriorityComparator(today: LocalDate): TaskComparator {
+  const compareDueDate = createDueDateComparator(today);
+  return (first, second) => comparePriority(first, second) || compareDueDate(first, second);
+}
+
+/** Whether `task` is open and its current occurrence is before `today`. */
+export function isOverdue(task: Task, today: LocalDate): boolean {
+  return task.status === 'open' && (getOccurrenceDate(task, today) ?? today) < today;
+}
+
+/** Open tasks whose occurrence is `today`, in Home's order. */
+export function selectTodayTasks(tasks: Task[], today: LocalDate): Task[] {
+  return tasks.filter((task) => isDueOn(task, today)).sort(compareWithinDay);
+}
+
+/** Open tasks whose occurrence is before `today`, oldest first. */
+export function selectOverdueTasks(tasks: Task[], today: LocalDate): Task[] {
+  return tasks.filter((task) => isOverdue(task, today)).sort(createDueDateComparator(today));
+}
+
+/** The tasks that share the lowest effort in `tasks`, in their original order. */
+export function selectLowestEffortTasks(tasks: Task[]): Task[] {
+  const lowestPoints = Math.min(...tasks.map((task) => EFFORT_POINTS[task.effort]));
+  return tasks.filter((task) => EFFORT_POINTS[task.effort] === lowestPoints);
+}
