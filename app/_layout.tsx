@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { WriteFailureBanner } from '@/features/backup';
 import { ToastHost } from '@/ui/components/toast-host';
 import { NavigationTheme } from '@/ui/navigation/navigation-theme';
 
@@ -11,9 +12,11 @@ export default function RootLayout(): ReactElement {
   return (
     <NavigationTheme>
       <BottomSheetModalProvider>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
+        <WriteFailureBanner>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </WriteFailureBanner>
       </BottomSheetModalProvider>
       <ToastHost />
     </NavigationTheme>

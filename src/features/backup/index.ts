@@ -1,0 +1,2 @@
+export { StorageNotice } from './storage-notice';
+export { WriteFailureBanner } from './write-failure-banner';
