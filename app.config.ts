@@ -1,5 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { readReleaseValues } from './config/release-values';
 import { version } from './package.json';
+
+const { bundleIdentifier, appleTeamId, ...runtimeValues } = readReleaseValues(process.env);
 
 const config: ExpoConfig = {
   name: 'Pet Do List',
@@ -10,14 +13,16 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
-    bundleIdentifier: 'com.example.petdolist',
+    bundleIdentifier,
+    appleTeamId,
     infoPlist: {
       // AsyncStorage is excluded from device backups by default.
       RCTAsyncStorageExcludeFromBackup: false,
     },
   },
-  plugins: ['expo-router'],
-  extra: { feedbackEmail: 'feedback@example.com' },
+  plugins: ['expo-router', './config/with-no-push-entitlement', 'expo-notifications'],
+  // The app reads these as its `BuildConfig`.
+  extra: runtimeValues,
 };
 
 export default config;
