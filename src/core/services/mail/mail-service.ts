@@ -3,5 +3,6 @@ export interface MailService {
   isAvailable(): Promise<boolean>;
   /** Opens a `mailto:` URL. Rejects if no app opens it. */
   openUrl(url: string): Promise<void>;
+  /** Rejects if `text` did not reach the clipboard. */
   copyText(text: string): Promise<void>;
 }
