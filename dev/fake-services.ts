@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand';
 import type { KeyValueStorage } from '@/core/services/key-value-storage/key-value-storage';
 import type { Services } from '@/core/services/services';
-import { version } from '../package.json';
+import { fakeBuildConfig } from './build-config.fake';
 import { createFakeClock, type FakeClock } from './clock.fake';
-import { FakeDateTimePicker } from './date-time-picker.fake';
+import { createFakeDateTimePicker, type FakeDateTimePicker } from './date-time-picker.fake';
 import { createFakeLifecycle, type FakeLifecycle } from './lifecycle.fake';
 import { createFakeMail, type FakeMail } from './mail.fake';
 import { createFakeNotifications, type FakeNotifications } from './notifications.fake';
@@ -17,6 +17,7 @@ export interface FakeServices extends Services {
   notifications: FakeNotifications;
   mail: FakeMail;
   systemSettings: FakeSystemSettings;
+  DateTimePicker: FakeDateTimePicker;
 }
 
 export function createFakeServices(
@@ -24,14 +25,14 @@ export function createFakeServices(
 ): FakeServices {
   let idCount = 0;
   return {
-    buildConfig: { version, feedbackEmail: 'feedback@example.com' },
+    buildConfig: fakeBuildConfig,
     clock: createFakeClock(),
     lifecycle: createFakeLifecycle(),
     storage: createFakeStorage(backingStorage),
     notifications: createFakeNotifications(),
     mail: createFakeMail(),
     systemSettings: createFakeSystemSettings(),
-    DateTimePicker: FakeDateTimePicker,
+    DateTimePicker: createFakeDateTimePicker(),
     createId: () => `id-${++idCount}`,
   };
 }

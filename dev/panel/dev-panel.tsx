@@ -6,7 +6,9 @@ import { Chip } from '@/ui/components/chip';
 import { createStyles, radius, spacing } from '@/ui/theme';
 import { isScenarioName, SCENARIOS, type ScenarioName } from '../scenarios/scenarios';
 import { ClockSection } from './clock-section';
+import { MailSection } from './mail-section';
 import { PanelSection, type SectionProps } from './panel-section';
+import { PickerSection } from './picker-section';
 import { StorageSection } from './storage-section';
 
 interface DevPanelProps extends SectionProps {
@@ -50,6 +52,8 @@ export function DevPanel({ services, onLoadScenario }: DevPanelProps): ReactElem
         </PanelSection>
         <ClockSection services={services} />
         <StorageSection services={services} />
+        <MailSection services={services} />
+        <PickerSection services={services} />
       </ScrollView>
     </View>
   );
