@@ -24,6 +24,8 @@ export interface AppState {
   petEvent?: PetEvent;
   notificationPermission: NotificationPermission;
   isWriteFailing: boolean;
+  /** True while the latest attempt to update the scheduled notifications has failed. */
+  isSchedulingFailing: boolean;
   /** Incremented each time an edit is refused for lack of access. */
   refusedEditCount: number;
 }
@@ -48,6 +50,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     locale: services.clock.getLocale(),
     notificationPermission: 'undetermined',
     isWriteFailing: false,
+    isSchedulingFailing: false,
     refusedEditCount: 0,
   }));
   return { ...store, services, writer: createDataWriter(services.storage, loaded) };

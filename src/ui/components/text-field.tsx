@@ -15,6 +15,8 @@ import { FieldError } from './field-error';
 import { IsInSheetContext } from './sheet';
 
 interface TextFieldProps extends TextInputProps {
+  /** Lets a form focus the field. */
+  ref?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
   label: string;
   /** Hides the visible label. `label` is still the accessible name. */
   isLabelHidden?: boolean;
