@@ -11,3 +11,7 @@ export const storageProblemSchema = z.object({
   kind: z.enum(['corrupt', 'invalid-records', 'unavailable']),
 });
 export type StorageProblem = z.infer<typeof storageProblemSchema>;
+
+export function isUnavailable(problems: StorageProblem[], collectionName: string): boolean {
+  return problems.some(({ id, kind }) => id === collectionName && kind === 'unavailable');
+}

@@ -1,4 +1,5 @@
-import { COLLECTION_NAMES, type AppData, type CollectionName } from '@/core/domain/app-data';
+import { COLLECTION_NAMES, type AppData } from '@/core/domain/app-data';
+import { isUnavailable } from '@/core/domain/storage-problem';
 import type { KeyValueStorage } from '@/core/services/key-value-storage/key-value-storage';
 import { diffData, mergeChanges, type Changes } from './changes';
 import { FORMAT_VERSION, FORMAT_VERSION_KEY, PENDING_CHANGES_KEY } from './keys';
@@ -10,10 +11,6 @@ export interface DataWriter {
   writeChanges(data: AppData): Promise<void>;
   /** Does `writeChanges`, then rewrites each changed collection and clears the pending changes. */
   writeCollections(data: AppData): Promise<void>;
-}
-
-function isWritable(data: AppData, name: CollectionName): boolean {
-  return !data.storageProblems.some(({ id, kind }) => id === name && kind === 'unavailable');
 }
 
 export function createDataWriter(storage: KeyValueStorage, loaded: LoadedData): DataWriter {
@@ -53,7 +50,8 @@ export function createDataWriter(storage: KeyValueStorage, loaded: LoadedData): 
     const remainingChanges: Changes = {};
     for (const name of COLLECTION_NAMES) {
       if (!pendingChanges[name]) continue;
-      if (isWritable(data, name)) await storage.setItem(name, JSON.stringify(data[name]));
+      if (!isUnavailable(data.storageProblems, name))
+        await storage.setItem(name, JSON.stringify(data[name]));
       else remainingChanges[name] = pendingChanges[name];
     }
     pendingChanges = remainingChanges;

@@ -6,7 +6,7 @@ import {
 } from '@/core/domain/app-data';
 import { repairLists } from '@/core/domain/list-repair';
 import type { Moment } from '@/core/domain/moment';
-import type { StorageProblem } from '@/core/domain/storage-problem';
+import { isUnavailable, type StorageProblem } from '@/core/domain/storage-problem';
 import type { KeyValueStorage } from '@/core/services/key-value-storage/key-value-storage';
 import { applyChange, changesSchema, diffData, mergeChanges, type Changes } from './changes';
 import { FORMAT_VERSION, FORMAT_VERSION_KEY, PENDING_CHANGES_KEY } from './keys';
@@ -51,6 +51,9 @@ async function loadCollection<Name extends CollectionName>(
 ): Promise<CollectionStatus> {
   const { value, problem } = await readCollection(storage, name);
   if (value) data[name] = value;
+  // A pending object that was derived from the default must not replace the one that is readable again.
+  if (value && !Array.isArray(value) && isUnavailable(data.storageProblems, name))
+    delete pendingChanges[name];
   const change = pendingChanges[name];
   if (change)
     data[name] = validateCollection(name, applyChange(data[name], change)).value ?? data[name];
@@ -79,9 +82,12 @@ export async function loadData(storage: KeyValueStorage, moment: Moment): Promis
 
   const storedChanges = await readPendingChanges(storage);
   const storedData = createInitialData(moment);
-  const statuses = await Promise.all(
-    COLLECTION_NAMES.map((name) => loadCollection(storage, name, storedChanges, storedData)),
-  );
+  const loadByName = (name: CollectionName): Promise<CollectionStatus> =>
+    loadCollection(storage, name, storedChanges, storedData);
+  // The problems of earlier launches affect how the other collections are replayed.
+  const problemsStatus = await loadByName('storageProblems');
+  const otherNames = COLLECTION_NAMES.filter((name) => name !== 'storageProblems');
+  const statuses = [problemsStatus, ...(await Promise.all(otherNames.map(loadByName)))];
   const storageProblems = updateProblems(storedData.storageProblems, statuses);
   const data = { ...repairLists(storedData, moment.now), storageProblems };
 
