@@ -4,6 +4,10 @@ import { EMPTY_FEEDBACK_DRAFT, feedbackDraftSchema } from './feedback-draft';
 import { membershipSchema } from './membership';
 import type { Moment } from './moment';
 import { NEUTRAL_SCORE } from './mood';
+import {
+  EMPTY_NOTIFICATION_STATE,
+  notificationStateSchema,
+} from './notifications/notification-state';
 import { getNextPenaltyDate } from './penalty';
 import { DEFAULT_PET_NAME, petInteractionSchema, petStateSchema } from './pet';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings';
@@ -23,6 +27,7 @@ export const appDataSchema = z.object({
   settings: settingsSchema,
   membership: membershipSchema,
   feedbackDraft: feedbackDraftSchema,
+  notificationState: notificationStateSchema,
   storageProblems: z.array(storageProblemSchema),
 });
 export type AppData = z.infer<typeof appDataSchema>;
@@ -47,6 +52,7 @@ export function createInitialData({ now, today }: Moment): AppData {
     settings: DEFAULT_SETTINGS,
     membership: { status: 'none' },
     feedbackDraft: EMPTY_FEEDBACK_DRAFT,
+    notificationState: EMPTY_NOTIFICATION_STATE,
     storageProblems: [],
   };
 }

@@ -1,9 +1,14 @@
 import type { AppStore } from './app-store';
+import { startNotificationSync } from './notification-sync';
 import { startPersistence } from './persistence';
 import { startTimeSync } from './time-sync';
 
 /** Starts everything that runs for the lifetime of `store`. Returns the function that stops it. */
 export function startSubscribers(store: AppStore): () => void {
-  const stopFunctions = [startTimeSync(store), startPersistence(store)];
+  const stopFunctions = [
+    startTimeSync(store),
+    startPersistence(store),
+    startNotificationSync(store),
+  ];
   return () => stopFunctions.forEach((stop) => stop());
 }
