@@ -1,0 +1,3 @@
+export { NotificationPermissionNotice } from './notification-permission-notice';
+export { NotificationRouter } from './notification-router';
+export { NotificationSettings } from './notification-settings';

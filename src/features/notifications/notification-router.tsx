@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { UNDO_TIMEOUT_MS } from '@/core/domain/completion';
+import type { LocalDate } from '@/core/domain/local-date';
+import { findRecord } from '@/core/domain/records';
+import type { NotificationResponse } from '@/core/services/notifications/notification-service';
+import { snoozeReminder } from '@/core/store/notification-actions';
+import { useAppStore } from '@/core/store/store-context';
+import { completeTask, reopenTask } from '@/core/store/task-actions';
+import { requireAccess } from '@/core/store/update-data';
+import { useShowToast } from '@/ui/components/toast-context';
+
+const STALE_REMINDER_MESSAGE = 'That reminder is out of date, so nothing changed.';
+
+/** Handles taps on notifications and their actions. Mount it once, beside the root navigator. */
+export function NotificationRouter(): null {
+  const store = useAppStore();
+  const showToast = useShowToast();
+
+  function completeOccurrence(taskId: string, occurrenceDate: LocalDate): void {
+    const completionId = completeTask(store, { taskId, occurrenceDate });
+    if (!completionId) return showToast({ message: STALE_REMINDER_MESSAGE });
+    showToast({
+      message: `Done. ${store.getState().data.pet.name} loved that.`,
+      action: { label: 'Undo', onPress: () => reopenTask(store, completionId) },
+      durationMs: UNDO_TIMEOUT_MS,
+    });
+  }
+
+  function snoozeOccurrence(taskId: string, occurrenceDate: LocalDate): void {
+    const isSnoozed = snoozeReminder(store, { taskId, occurrenceDate });
+    showToast({ message: isSnoozed ? 'I’ll remind you in an hour.' : STALE_REMINDER_MESSAGE });
+  }
+
+  const handleResponse = useEffectEvent(({ action, item }: NotificationResponse) => {
+    const { taskId, occurrenceDate } = item;
+    if (!taskId || !occurrenceDate) return router.navigate('/');
+    if (findRecord(store.getState().data.tasks, taskId)?.status !== 'open') {
+      return showToast({ message: 'That one is already off your list.' });
+    }
+    if (!requireAccess(store)) return;
+    if (action === 'complete') completeOccurrence(taskId, occurrenceDate);
+    else if (action === 'snooze') snoozeOccurrence(taskId, occurrenceDate);
+    else router.navigate({ pathname: '/task/[id]', params: { id: taskId } });
+  });
+
+  useEffect(
+    () => store.services.notifications.subscribe((response) => handleResponse(response)),
+    [store],
+  );
+  return null;
+}
