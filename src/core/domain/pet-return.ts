@@ -1,3 +1,4 @@
+import { selectReviewTasks } from './absence-tasks';
 import { hasAccess } from './access';
 import type { AppData } from './app-data';
 import { DAY_MS, type LocalDate } from './local-date';
@@ -24,12 +25,34 @@ export function applyReturn(pet: PetState, lastReturn: PetReturn, moment: Moment
 export function endVacation(data: AppData, endsOn: LocalDate, moment: Moment): AppData {
   if (!data.vacation.active) return data;
   const { startsOn, pastPeriods } = data.vacation;
-  const lastReturn: PetReturn = { reason: 'vacation', absentFrom: startsOn, isReviewPending: true };
+  // After a westward flight, the local date can precede `startsOn`.
+  const period = { startsOn: startsOn < endsOn ? startsOn : endsOn, endsOn };
+  const { lastReturn } = data.pet;
+  // An unanswered review of the previous absence is merged into this one.
+  const absentFrom = lastReturn?.isReviewPending ? lastReturn.absentFrom : period.startsOn;
   return {
     ...data,
-    vacation: { active: false, pastPeriods: [...pastPeriods, { startsOn, endsOn }] },
-    pet: applyReturn(data.pet, lastReturn, moment),
+    vacation: { active: false, pastPeriods: [...pastPeriods, period] },
+    pet: applyReturn(data.pet, { reason: 'vacation', absentFrom, isReviewPending: true }, moment),
   };
+}
+
+export function applyReviewPending(data: AppData, isReviewPending: boolean): AppData {
+  const { lastReturn } = data.pet;
+  if (!lastReturn) return data;
+  return { ...data, pet: { ...data.pet, lastReturn: { ...lastReturn, isReviewPending } } };
+}
+
+/**
+ * Closes a review that had no tasks when the user was last present, so that tasks which come due
+ * after the return cannot open it.
+ */
+function closeEmptyReview(data: AppData, timeZone: string): AppData {
+  const { lastReturn, lastActiveAt } = data.pet;
+  if (!lastReturn?.isReviewPending || lastReturn.greetedAt === undefined) return data;
+  const lastActiveDate = createMoment(lastActiveAt, timeZone).today;
+  const reviewTasks = selectReviewTasks(data.tasks, lastReturn.absentFrom, lastActiveDate);
+  return reviewTasks.length > 0 ? data : applyReviewPending(data, false);
 }
 
 function createIdleReturn(pet: PetState, moment: Moment): PetReturn {
@@ -44,8 +67,9 @@ function createIdleReturn(pet: PetState, moment: Moment): PetReturn {
   };
 }
 
-/** Records that the user is present at `moment`. `data` must already be advanced to `moment`. */
-export function recordActivity(data: AppData, moment: Moment): AppData {
+/** Records that the user is present at `moment`, to which `advancedData` must be advanced. */
+export function recordActivity(advancedData: AppData, moment: Moment): AppData {
+  const data = closeEmptyReview(advancedData, moment.timeZone);
   const isFrozen = data.vacation.active || !hasAccess(data, moment.now);
   const isIdleReturn = !isFrozen && moment.now - data.pet.lastActiveAt >= IDLE_RETURN_MS;
   const pet = isIdleReturn
