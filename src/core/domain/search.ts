@@ -27,7 +27,7 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(DIACRITICS, '')
-    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter]);
+    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
 // Tasks are immutable, so an edit produces a new key.

@@ -22,9 +22,15 @@ export function compareWithinDay(first: Task, second: Task): number {
 
 /** Orders by the occurrence date on `today`, with undated tasks last, then by `compareWithinDay`. */
 export function createDueDateComparator(today: LocalDate): TaskComparator {
+  // A sort compares each task many times, and the occurrence of a repeating task needs date math.
+  const occurrenceDates = new Map<Task, LocalDate | undefined>();
+  function getDate(task: Task): LocalDate | undefined {
+    if (!task.repeatRule) return task.dueDate;
+    if (!occurrenceDates.has(task)) occurrenceDates.set(task, getOccurrenceDate(task, today));
+    return occurrenceDates.get(task);
+  }
   return (first, second) =>
-    compareOptional(getOccurrenceDate(first, today), getOccurrenceDate(second, today)) ||
-    compareWithinDay(first, second);
+    compareOptional(getDate(first), getDate(second)) || compareWithinDay(first, second);
 }
 
 /** Orders by higher priority, then by due date. */

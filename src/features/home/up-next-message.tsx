@@ -1,0 +1,36 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactElement } from 'react';
+import { useAppState } from '@/core/store/store-context';
+import { ListRow, type ListRowProps } from '@/ui/components/list-row';
+import type { HomeTasks } from './use-home-tasks';
+
+function describeEmptyDay({ hasAnyTask, doneEntries }: HomeTasks, petName: string): ListRowProps {
+  if (!hasAnyTask) {
+    return {
+      icon: Sprout,
+      title: 'Add your first task.',
+      subtitle: `Even a tiny one makes ${petName}’s day.`,
+    };
+  }
+  if (doneEntries.length > 0) {
+    return {
+      icon: PartyPopper,
+      tone: 'accent',
+      title: 'All done for today',
+      subtitle: `Put your feet up with ${petName}.`,
+    };
+  }
+  return {
+    icon: Coffee,
+    title: 'Nothing due today',
+    subtitle: `${petName} is glad of the company.`,
+  };
+}
+
+/** What "Up next" shows in place of tasks. */
+export function UpNextMessage({ homeTasks }: { homeTasks: HomeTasks }): ReactElement {
+  const petName = useAppState((state) => state.data.pet.name);
+  return <ListRow {...describeEmptyDay(homeTasks, petName)} />;
+}

@@ -1,0 +1,63 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '@/core/domain/format';
+import { QuickAdd } from '@/features/quick-add';
+import { buildRowItems, RowFrame, TaskItemView } from '@/features/tasks';
+import { Chip } from '@/ui/components/chip';
+import { UpNextMessage } from './up-next-message';
+import type { HomeTasks } from './use-home-tasks';
+import type { SmallTaskPicker } from './use-small-task-picker';
+
+/** Today's other tasks follow in their own section, so quick add stays near the top. */
+export const UP_NEXT_ROW_LIMIT = 7;
+/** "Pick something small" is offered when more tasks than this are left. */
+const PICK_THRESHOLD = 5;
+
+interface UpNextSectionProps extends SmallTaskPicker {
+  homeTasks: HomeTasks;
+}
+
+/** The first of today's tasks, and quick add. It is not virtualized, so typed text is never lost. */
+export const UpNextSection = memo(function UpNextSection({
+  homeTasks,
+  pickSmallTask,
+  registerRow,
+}: UpNextSectionProps): ReactElement {
+  const { today, todayTasks } = homeTasks;
+  const taskCount = todayTasks.length;
+  const rows = buildRowItems(todayTasks.slice(0, UP_NEXT_ROW_LIMIT), { hasTrailingRow: true });
+  return (
+    <>
+      <TaskItemView
+        item={{
+          type: 'heading',
+          key: 'heading-up-next',
+          title: 'Up next',
+          detail: taskCount > 0 ? formatCount(taskCount, 'left', 'left') : undefined,
+          control:
+            taskCount > PICK_THRESHOLD ? (
+              <View style={styles.pickControl}>
+                <Chip label="Pick something small" icon={Sparkles} onPress={pickSmallTask} />
+              </View>
+            ) : undefined,
+        }}
+      />
+      {rows.map((item) => (
+        <View key={item.key} ref={(view) => registerRow(item.key, view)}>
+          <TaskItemView item={item} />
+        </View>
+      ))}
+      {taskCount === 0 ? (
+        <RowFrame isFirst>
+          <UpNextMessage homeTasks={homeTasks} />
+        </RowFrame>
+      ) : null}
+      <RowFrame isLast>
+        <QuickAdd defaultDueDate={today} />
+      </RowFrame>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ pickControl: { maxWidth: '60%' } });

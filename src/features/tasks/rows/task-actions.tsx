@@ -1,0 +1,134 @@
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { CompletedEntry } from '@/core/domain/completed-entries';
+import { UNDO_TIMEOUT_MS } from '@/core/domain/completion';
+import { formatCount, formatRelativeDate } from '@/core/domain/format';
+import type { LocalDate } from '@/core/domain/local-date';
+import { getOccurrenceDate, type Task } from '@/core/domain/task';
+import { getFollowingOccurrence } from '@/core/domain/task-edits';
+import type { TaskList } from '@/core/domain/task-list';
+import { selectVariant } from '@/core/domain/variants';
+import type { AppStore } from '@/core/store/app-store';
+import {
+  completeTask,
+  deleteTask,
+  reopenTask,
+  rescheduleTasks,
+  restoreTask,
+  updateTask,
+} from '@/core/store/task-actions';
+import { requireAccess } from '@/core/store/update-data';
+import { Icon } from '@/ui/components/icon';
+import type { Toast } from '@/ui/components/toast-context';
+import { playHaptic } from '@/ui/motion';
+import { COMPLETION_LINES } from './completion-lines';
+import type { RowsStore } from './rows-store';
+
+/** The store's task actions together with their haptics, row transitions and undo toasts. */
+export interface TaskActions {
+  openEditor: (task: Task) => void;
+  openMenu: (task: Task) => void;
+  closeMenu: () => void;
+  completeRow: (task: Task) => void;
+  reopenRow: (entry: CompletedEntry) => void;
+  deleteRow: (rowKey: string, task: Task) => void;
+  moveToDate: (tasks: Task[], date: LocalDate) => void;
+  skipOccurrence: (task: Task) => void;
+  moveToList: (task: Task, list: TaskList) => void;
+}
+
+export function createTaskActions(
+  appStore: AppStore,
+  rowsStore: RowsStore,
+  showToast: (toast: Toast) => void,
+): TaskActions {
+  function showUndoToast(message: string, leading: ReactNode, onPress: () => void): void {
+    showToast({
+      message,
+      leading,
+      action: { label: 'Undo', onPress },
+      durationMs: UNDO_TIMEOUT_MS,
+    });
+  }
+
+  function changeDueDates(tasks: Task[], date: LocalDate, messagePrefix: string): void {
+    const previousDates = rescheduleTasks(appStore, new Map(tasks.map(({ id }) => [id, date])));
+    if (!previousDates) return;
+    const { moment, locale } = appStore.getState();
+    showUndoToast(
+      `${messagePrefix} ${formatRelativeDate(date, moment.today, locale)}`,
+      <Icon icon={CalendarCheck} color="inversePrimary" />,
+      () => rescheduleTasks(appStore, previousDates),
+    );
+  }
+
+  return {
+    openEditor(task) {
+      if (requireAccess(appStore)) router.push(`/task/${encodeURIComponent(task.id)}`);
+    },
+    openMenu(task) {
+      if (!requireAccess(appStore)) return;
+      playHaptic('longPress');
+      rowsStore.setState({ menuTask: task });
+    },
+    closeMenu() {
+      rowsStore.setState({ menuTask: undefined });
+    },
+    completeRow(task) {
+      const occurrenceDate = getOccurrenceDate(task, rowsStore.getState().today);
+      const completionId = rowsStore.runRowAction(task.id, 'toggled', () =>
+        completeTask(appStore, { taskId: task.id, occurrenceDate }),
+      );
+      if (!completionId) return;
+      playHaptic('success');
+      const { pet, completions } = appStore.getState().data;
+      const line = selectVariant(COMPLETION_LINES[task.effort], completions.length);
+      showUndoToast(
+        line.replace('{name}', () => pet.name),
+        undefined,
+        () => reopenTask(appStore, completionId),
+      );
+    },
+    reopenRow({ task, completion, isLatest }) {
+      if (!isLatest) {
+        showToast({ message: 'This task repeats, so only its latest check can be undone.' });
+        return;
+      }
+      const isReopened = rowsStore.runRowAction(completion.id, 'toggled', () =>
+        reopenTask(appStore, completion.id),
+      );
+      if (!isReopened) return;
+      playHaptic('selection');
+      AccessibilityInfo.announceForAccessibility(`${task.title} is open again.`);
+    },
+    deleteRow(rowKey, task) {
+      const isDeleted = rowsStore.runRowAction(rowKey, 'deletedLeaving', () =>
+        deleteTask(appStore, task.id),
+      );
+      if (!isDeleted) return;
+      showUndoToast('Task deleted', <Icon icon={Trash2} color="inversePrimary" />, () =>
+        restoreTask(appStore, task.id),
+      );
+    },
+    moveToDate(tasks, date) {
+      const subject = tasks.length > 1 ? ` ${formatCount(tasks.length, 'task')}` : '';
+      changeDueDates(tasks, date, `Moved${subject} to`);
+    },
+    skipOccurrence(task) {
+      const nextDate = getFollowingOccurrence(task, rowsStore.getState().today);
+      if (nextDate) changeDueDates([task], nextDate, 'Skipped. Next:');
+    },
+    moveToList(task, list) {
+      if (list.id === task.listId || !updateTask(appStore, task.id, { listId: list.id })) return;
+      showUndoToast(
+        `Moved to ${list.name}`,
+        <Icon icon={FolderInput} color="inversePrimary" />,
+        () => updateTask(appStore, task.id, { listId: task.listId }),
+      );
+    },
+  };
+}

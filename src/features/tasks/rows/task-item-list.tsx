@@ -1,0 +1,98 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import type { ReactElement, RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SectionHeader } from '@/ui/components/section-header';
+import { useTabBarClearance } from '@/ui/navigation/tab-bar-metrics';
+import { spacing } from '@/ui/theme';
+import { KeyboardScrollView } from './keyboard-scroll-view';
+import type { TaskItem } from './task-items';
+import { TaskRow } from './task-row';
+
+/** Room at the end of the list for the toast, or for the floating button. */
+const END_CLEARANCE = 68;
+/** The default anchors the viewport to a row, which makes it jump when that row moves. */
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+export function TaskItemView({ item }: { item: TaskItem }): ReactElement {
+  switch (item.type) {
+    case 'row':
+      return (
+        <TaskRow
+          rowKey={item.key}
+          task={item.task}
+          completion={item.entry?.completion}
+          isLatest={item.entry?.isLatest}
+          isDateShown={item.isDateShown}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+        />
+      );
+    case 'heading':
+      return (
+        <View style={styles.heading}>
+          <SectionHeader title={item.title} detail={item.detail}>
+            {item.control}
+          </SectionHeader>
+        </View>
+      );
+    case 'element':
+      return item.element;
+  }
+}
+
+function renderItem({ item }: ListRenderItemInfo<TaskItem>): ReactElement {
+  return <TaskItemView item={item} />;
+}
+
+function getItemKey(item: TaskItem): string {
+  return item.key;
+}
+
+function getItemType(item: TaskItem): string {
+  return item.type;
+}
+
+interface TaskItemListProps extends Pick<FlashListProps<TaskItem>, 'onScroll' | 'onEndReached'> {
+  listRef: RefObject<FlashListRef<TaskItem> | null>;
+  items: TaskItem[];
+  /** It is never recycled, so text fields belong here. */
+  header: ReactElement;
+  emptyState?: ReactElement;
+}
+
+/** The scrolling body of Home and Tasks. */
+export function TaskItemList({
+  listRef,
+  items,
+  header,
+  emptyState,
+  ...props
+}: TaskItemListProps): ReactElement {
+  const paddingBottom = useTabBarClearance() + END_CLEARANCE;
+  useScrollToTop(listRef);
+  return (
+    <FlashList
+      {...props}
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      renderScrollComponent={KeyboardScrollView}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
+});
