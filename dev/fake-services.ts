@@ -24,12 +24,13 @@ export function createFakeServices(
   backingStorage: KeyValueStorage = createMemoryStorage(),
 ): FakeServices {
   let idCount = 0;
+  const clock = createFakeClock();
   return {
     buildConfig: fakeBuildConfig,
-    clock: createFakeClock(),
+    clock,
     lifecycle: createFakeLifecycle(),
     storage: createFakeStorage(backingStorage),
-    notifications: createFakeNotifications(),
+    notifications: createFakeNotifications(clock),
     mail: createFakeMail(),
     systemSettings: createFakeSystemSettings(),
     DateTimePicker: createFakeDateTimePicker(),

@@ -7,6 +7,7 @@ import { createStyles, radius, spacing } from '@/ui/theme';
 import { isScenarioName, SCENARIOS, type ScenarioName } from '../scenarios/scenarios';
 import { ClockSection } from './clock-section';
 import { MailSection } from './mail-section';
+import { NotificationsSection } from './notifications-section';
 import { PanelSection, type SectionProps } from './panel-section';
 import { PickerSection } from './picker-section';
 import { StorageSection } from './storage-section';
@@ -52,6 +53,7 @@ export function DevPanel({ services, onLoadScenario }: DevPanelProps): ReactElem
         </PanelSection>
         <ClockSection services={services} />
         <StorageSection services={services} />
+        <NotificationsSection services={services} />
         <MailSection services={services} />
         <PickerSection services={services} />
       </ScrollView>
