@@ -1,0 +1,2 @@
+export { NotFoundScreen } from './not-found-screen';
+export { NotFoundState } from './not-found-state';

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/ui/components/app-text';
+import { spacing } from '@/ui/theme';
+
+interface FormSectionProps {
+  title: string;
+  footer?: string;
+  children: ReactNode;
+}
+
+export function FormSection({ title, footer, children }: FormSectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="eyebrow" color="textSecondary" style={styles.text}>
+        {title}
+      </AppText>
+      {children}
+      {footer ? (
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
+          {footer}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+  text: { paddingHorizontal: spacing.xxs },
+});

@@ -1,0 +1,2 @@
+export { EditTaskScreen } from './edit-task-screen';
+export { NewTaskScreen } from './new-task-screen';

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { getChangedFields, taskFormSchema, type TaskFormValues } from '@/core/domain/task-form';
+import { ScrollContent } from '@/ui/components/scroll-content';
+import { playHaptic } from '@/ui/motion';
+import { EditorHeader } from '@/ui/navigation/editor-header';
+import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
+import { DeleteTaskButton } from './delete-task-button';
+import { EffortField, PriorityField } from './level-fields';
+import { ListField } from './list-field';
+import { ScheduleField } from './schedule-field';
+import { TitleAndNotesFields } from './title-and-notes-fields';
+
+interface TaskEditorProps {
+  heading: string;
+  initialValues: TaskFormValues;
+  isCompleted?: boolean;
+  /** Returns false if the save was refused, which keeps the editor open. */
+  onSave: (values: TaskFormValues) => boolean;
+  /** Returns false if the deletion was refused. Omit it for a new task. */
+  onDelete?: () => boolean;
+}
+
+export function TaskEditor(props: TaskEditorProps): ReactElement {
+  const { heading, initialValues, isCompleted = false, onSave, onDelete } = props;
+  const form = useForm<TaskFormValues>({
+    resolver: zodResolver(taskFormSchema),
+    defaultValues: initialValues,
+    mode: 'onChange',
+  });
+  const hasChanges = useWatch({
+    control: form.control,
+    compute: (values) => Object.keys(getChangedFields(initialValues, values)).length > 0,
+  });
+  const { discardSheet, commitAndClose } = useUnsavedChangesGuard(hasChanges);
+
+  function submitForm(): void {
+    // The form focuses the first invalid field, which scrolls to it only if it had lost the focus.
+    Keyboard.dismiss();
+    void form.handleSubmit(
+      (values) => commitAndClose(() => onSave(values)),
+      () => playHaptic('error'),
+    )();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <EditorHeader title={heading} onSave={submitForm} />
+      <ScrollContent>
+        <TitleAndNotesFields shouldFocusTitle={initialValues.title === ''} />
+        <ScheduleField isCompleted={isCompleted} />
+        <ListField />
+        <PriorityField />
+        <EffortField />
+        {onDelete ? (
+          <DeleteTaskButton
+            isRepeating={initialValues.schedule.repeatKind !== 'none'}
+            onConfirm={() => commitAndClose(onDelete)}
+          />
+        ) : null}
+      </ScrollContent>
+      {discardSheet}
+    </FormProvider>
+  );
+}
