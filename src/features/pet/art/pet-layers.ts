@@ -1,0 +1,106 @@
+import type { Mood } from '@/core/domain/mood';
+import type { Box, Point } from './drawing';
+import type { Layer } from './layer';
+import * as drawings from './pet-drawings';
+
+const GROUND_PIVOT: Point = [120, 218];
+const SHOULDER_PIVOT: Point = [94, 169];
+const EAR_LAYER: Layer = {
+  drawing: drawings.EAR,
+  pivot: [82, 72],
+  bindings: { angle: 'earAngle' },
+};
+
+function mirrorLayer(layer: Layer): Layer {
+  return { pivot: GROUND_PIVOT, isMirrored: true, children: [layer] };
+}
+
+const FACE_LAYER: Layer = {
+  bindings: { y: 'faceY' },
+  children: [
+    { drawing: drawings.BLUSH, bindings: { opacity: 'blush' } },
+    {
+      pivot: [120, 111],
+      loop: 'blink',
+      children: [
+        { drawing: drawings.OPEN_EYES, bindings: { opacity: 'openEyes' } },
+        { drawing: drawings.DROWSY_EYES, bindings: { opacity: 'drowsyEyes' } },
+      ],
+    },
+    { drawing: drawings.SMILING_EYES, bindings: { opacity: 'smilingEyes' } },
+    { drawing: drawings.CLOSED_EYES, bindings: { opacity: 'closedEyes' } },
+    { drawing: drawings.SUNGLASSES, bindings: { opacity: 'sunglasses' } },
+    { drawing: drawings.OPEN_MOUTH, pivot: [120, 126], bindings: { scaleY: 'mouthScaleY' } },
+    { drawing: drawings.NOSE_AND_SMILE },
+  ],
+};
+
+/** The square of `PET_FRAME` that holds `HEAD_LAYER` in every rest pose. */
+export const HEAD_BOX: Box = [27, -2, 186, 186];
+
+export const HEAD_LAYER: Layer = {
+  pivot: [120, 140],
+  bindings: { angle: 'headAngle' },
+  loop: 'sway',
+  children: [
+    { ...EAR_LAYER, loop: 'twitch' },
+    mirrorLayer(EAR_LAYER),
+    { drawing: drawings.HEAD },
+    FACE_LAYER,
+  ],
+};
+
+export const PET_LAYER: Layer = {
+  children: [
+    { drawing: drawings.GLOW, bindings: { opacity: 'glow' } },
+    { drawing: drawings.SHADOW },
+    {
+      pivot: GROUND_PIVOT,
+      bindings: { y: 'bodyY', angle: 'bodyAngle', scaleY: 'bodyScaleY' },
+      loop: 'breathe',
+      children: [
+        {
+          drawing: drawings.TAIL,
+          pivot: [160, 202],
+          bindings: { angle: 'tailAngle' },
+          loop: 'wag',
+        },
+        { drawing: drawings.BODY },
+        { drawing: drawings.ARM, pivot: SHOULDER_PIVOT, bindings: { angle: 'leftArmAngle' } },
+        mirrorLayer({
+          drawing: drawings.ARM,
+          pivot: SHOULDER_PIVOT,
+          bindings: { angle: 'rightArmAngle' },
+        }),
+        { drawing: drawings.SCARF, bindings: { y: 'headY' }, children: [HEAD_LAYER] },
+      ],
+    },
+  ],
+};
+
+function createSparkleLayer(x: number, y: number, radius: number, loopPhase: number): Layer {
+  return {
+    drawing: drawings.createSparkle(x, y, radius),
+    pivot: [x, y],
+    loop: 'twinkle',
+    loopPhase,
+  };
+}
+
+/** Marks that surround the pet in some moods. */
+export const MOOD_MARK_LAYERS: Partial<Record<Mood, Layer>> = {
+  glowing: {
+    children: [
+      createSparkleLayer(22, 70, 11, 0),
+      createSparkleLayer(214, 52, 13, 0.35),
+      createSparkleLayer(30, 190, 7, 0.6),
+      createSparkleLayer(116, 20, 7, 0.8),
+    ],
+  },
+  sleeping: {
+    children: [
+      { drawing: drawings.createSleepMark(196, 52, 10), loop: 'float', loopPhase: 0.5 },
+      { drawing: drawings.createSleepMark(212, 24, 15), loop: 'float', loopPhase: 0.3 },
+    ],
+  },
+};

@@ -1,0 +1,7 @@
+export type { Flower } from './art/flowers';
+export { formatMoodLabel } from './mood-label';
+export type { PetReaction } from './motion/reactions';
+export { Pet } from './pet';
+export { PetCard } from './pet-card';
+export { PetFace } from './pet-face';
+export { PetScene } from './pet-scene';
