@@ -1,4 +1,12 @@
 import type { BuildConfig } from '@/core/services/build-config/build-config';
 import { version } from '../package.json';
 
-export const fakeBuildConfig: BuildConfig = { version, feedbackEmail: 'feedback@example.com' };
+export const fakeBuildConfig: BuildConfig = {
+  version,
+  feedbackEmail: 'feedback@example.com',
+  yearlyProductId: 'com.example.petdolist.yearly',
+  monthlyProductId: 'com.example.petdolist.monthly',
+  privacyUrl: 'https://example.com/privacy',
+  termsUrl: 'https://example.com/terms',
+  appGroupId: 'group.com.example.petdolist',
+};
