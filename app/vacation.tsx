@@ -1,0 +1,1 @@
+export { VacationScreen as default } from '@/features/vacation';

@@ -1,0 +1,54 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactElement } from 'react';
+import type { LocalDate } from '@/core/domain/local-date';
+import { useAppState, useAppStore } from '@/core/store/store-context';
+import { changeVacationEnd, returnFromVacation } from '@/core/store/vacation-actions';
+import { Button } from '@/ui/components/button';
+import { ListRow } from '@/ui/components/list-row';
+import { ScrollContent } from '@/ui/components/scroll-content';
+import { DurationPicker } from './duration-picker';
+import { useVacationTasks } from './use-vacation-tasks';
+import { VacationEffectRows } from './vacation-effects';
+import { VacationHero } from './vacation-hero';
+import { EXTENSION_LINES } from './vacation-lines';
+import { VacationTaskGroup } from './vacation-task-group';
+import { describeVacationEnd } from './vacation-text';
+
+interface ActiveVacationProps {
+  endsOn: LocalDate | undefined;
+  onEnded: () => void;
+}
+
+/** Manages the vacation in progress. Each change applies at once. */
+export function ActiveVacation({ endsOn, onEnded }: ActiveVacationProps): ReactElement {
+  const store = useAppStore();
+  const today = useAppState((state) => state.moment.today);
+  const locale = useAppState((state) => state.locale);
+  const vacationTasks = useVacationTasks(endsOn);
+
+  function endVacation(): void {
+    if (returnFromVacation(store)) onEnded();
+  }
+
+  return (
+    <ScrollContent footer={<Button label="I’m back" onPress={endVacation} />}>
+      <VacationHero
+        speechLines={EXTENSION_LINES}
+        title={`Away ${describeVacationEnd(endsOn, today, locale)}`}
+        subtitle="Plans changed? Choose again, counting from today."
+      />
+      <DurationPicker endsOn={endsOn} onChange={(date) => changeVacationEnd(store, date)} />
+      <VacationTaskGroup absenceTasks={vacationTasks?.absenceTasks}>
+        <ListRow
+          icon={CalendarClock}
+          tone="accent"
+          title="Move to my first day back"
+          subtitle={vacationTasks?.returnDateText}
+          hasChevron={false}
+          onPress={vacationTasks?.moveTasks}
+        />
+      </VacationTaskGroup>
+      <VacationEffectRows />
+    </ScrollContent>
+  );
+}
