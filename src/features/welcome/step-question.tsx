@@ -1,0 +1,43 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '@/ui/components/app-text';
+import { FadeIn } from '@/ui/motion';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
+
+interface StepQuestionProps {
+  title: string;
+  description?: string;
+  /** The control that takes the answer. */
+  children: ReactNode;
+}
+
+export function StepQuestion({ title, description, children }: StepQuestionProps): ReactElement {
+  // VoiceOver's focus stays on the bottom button when the step changes.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <FadeIn style={styles.question}>
+      <View style={styles.text}>
+        <AppText
+          role="heading"
+          variant="title"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {description ? (
+          <AppText color="textSecondary" isCentered>
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { gap: spacing.md },
+  text: { gap: spacing.xxs },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useAppState } from '@/core/store/store-context';
+import { StorageNotice } from '@/features/backup';
+import { Button } from '@/ui/components/button';
+import { Screen } from '@/ui/components/screen';
+import { NameStep } from './name-step';
+import { PermissionStep } from './permission-step';
+import { getNameResponse, getTimeResponse, PERMISSION_RESPONSE } from './pet-response';
+import { TimeStep } from './time-step';
+import { useWelcomeFlow, WELCOME_STEPS } from './use-welcome-flow';
+import { WelcomeHeader } from './welcome-header';
+import { WelcomeLayout } from './welcome-layout';
+import { WelcomePet } from './welcome-pet';
+
+/** The root layout's route guard replaces this screen with Home once the flow has finished. */
+export function WelcomeScreen(): ReactElement {
+  const flow = useWelcomeFlow();
+  const currentTime = useAppState((state) => state.moment.time);
+  const { step, name, rundownTime, isRequestingPermission } = flow;
+  const responses = {
+    name: getNameResponse(name),
+    time: getTimeResponse(rundownTime),
+    permission: PERMISSION_RESPONSE,
+  };
+  return (
+    <Screen>
+      <WelcomeHeader
+        stepIndex={WELCOME_STEPS.indexOf(step)}
+        stepCount={WELCOME_STEPS.length}
+        onBack={flow.showPreviousStep}
+      >
+        {step === 'permission' ? (
+          <Button isCompact variant="secondary" label="Not now" onPress={flow.finish} />
+        ) : null}
+      </WelcomeHeader>
+      <WelcomeLayout
+        button={
+          <Button
+            label={step === 'permission' ? 'Turn on notifications' : 'Continue'}
+            isLoading={isRequestingPermission}
+            onPress={flow.submitStep}
+          />
+        }
+      >
+        <StorageNotice />
+        <WelcomePet
+          response={responses[step]}
+          skyTime={step === 'name' ? currentTime : rundownTime}
+        />
+        {step === 'name' ? (
+          <NameStep
+            name={name}
+            error={flow.nameError}
+            onChange={flow.setName}
+            onSubmit={flow.submitStep}
+          />
+        ) : null}
+        {step === 'time' ? <TimeStep time={rundownTime} onChange={flow.setRundownTime} /> : null}
+        {step === 'permission' ? (
+          <PermissionStep petName={name.trim()} rundownTime={rundownTime} />
+        ) : null}
+      </WelcomeLayout>
+    </Screen>
+  );
+}
