@@ -1,10 +1,14 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { isWelcomeDone } from '@/core/domain/settings';
+import { useAppState } from '@/core/store/store-context';
 import { WriteFailureBanner } from '@/features/backup';
 import { NotificationRouter } from '@/features/notifications';
 import { ToastHost } from '@/ui/components/toast-host';
 import { NavigationTheme } from '@/ui/navigation/navigation-theme';
+
+export { ErrorBoundary } from '@/features/error';
 
 /** A screen opened by a link has the tabs under it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -12,14 +16,23 @@ export const unstable_settings = { anchor: '(tabs)' };
 const MODAL = { presentation: 'modal' } as const;
 
 export default function RootLayout(): ReactElement {
+  const isSetUp = useAppState((state) => isWelcomeDone(state.data.settings));
   return (
     <NavigationTheme>
       <BottomSheetModalProvider>
         <WriteFailureBanner>
           <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="task/new" options={MODAL} />
-            <Stack.Screen name="task/[id]" options={MODAL} />
+            <Stack.Protected guard={isSetUp}>
+              <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+              <Stack.Screen name="task/new" options={MODAL} />
+              <Stack.Screen name="task/[id]" options={MODAL} />
+              <Stack.Screen name="lists" />
+              <Stack.Screen name="vacation" />
+              <Stack.Screen name="feedback" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSetUp}>
+              <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
+            </Stack.Protected>
           </Stack>
         </WriteFailureBanner>
       </BottomSheetModalProvider>
