@@ -44,7 +44,7 @@ export function PetFace({ size, mood = 'happy', reaction }: PetFaceProps): React
     const restPose = getRestPose(mood);
     const clip = reaction && selectClip(reaction, mood, 0);
     const pose = clip ? { ...applyExpression(clip, restPose), ...clip.held } : restPose;
-    return { box: HEAD_BOX, shapes: flattenLayer(HEAD_LAYER, pose) };
+    return { box: HEAD_BOX, shapes: flattenLayer(HEAD_LAYER, { ...pose, headAngle: 0 }) };
   }, [mood, reaction]);
   const intensity = reaction?.kind === 'completion' ? EFFORT_POINTS[reaction.effort] : 1;
   return (

@@ -48,7 +48,8 @@ export function PetScene({
   // A new flower mounts after the frame that responds to the tap.
   const deferredFlowers = useDeferredValue(flowers);
   return (
-    <View style={[styles.scene, { backgroundColor: SCENE_PALETTES[period].sky[0] }]}>
+    <View style={styles.scene}>
+      <View style={[styles.upperSky, { backgroundColor: SCENE_PALETTES[period].sky[0] }]} />
       {speech !== undefined && <SpeechBubble text={speech} />}
       <View style={styles.stage}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -75,6 +76,8 @@ export function PetScene({
 
 const styles = StyleSheet.create({
   scene: { alignSelf: 'stretch', overflow: 'hidden' },
+  // Continues the sky above the stage when the speech bubble needs more height.
+  upperSky: { ...StyleSheet.absoluteFill, bottom: '25%' },
   stage: { aspectRatio: SCENE_FRAME[2] / SCENE_FRAME[3] },
   petBox: getBoxStyle(PET_BOX, SCENE_FRAME),
 });

@@ -32,7 +32,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   area: {
     zIndex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.sm,
     marginBottom: -OVERLAP_HEIGHT,

@@ -32,7 +32,7 @@ const SLOTS: readonly [Point, ...Point[]] = [
 
 export const MAX_FLOWER_COUNT = SLOTS.length;
 
-const HEIGHTS: Record<Effort, number> = { tiny: 25, small: 33, medium: 42, large: 54 };
+const HEIGHTS: Record<Effort, number> = { tiny: 29, small: 37, medium: 46, large: 58 };
 /** The y at which a flower has its full height. Flowers above it are farther away and smaller. */
 const FULL_SIZE_Y = 256;
 const VANISHING_Y = 140;
@@ -88,7 +88,7 @@ export function createFlowerDrawing(effort: Effort, slotIndex: number): Drawing 
   return {
     box: FLOWER_BOX,
     shapes: [
-      { d: `M0-1.5Q-2-16 0 ${BLOOM_Y}`, stroke: COLORS.stem, strokeWidth: 2.4 },
+      { d: `M0-1.5Q-2-16 0 ${BLOOM_Y}`, stroke: COLORS.stem, strokeWidth: 2.8 },
       { d: leafPath, fill: COLORS.leaf, transform: `scale(${slotIndex % 3 === 0 ? -1 : 1} 1)` },
       ...createBloom(effort, selectVariant(COLORS.petals, slotIndex)),
     ],

@@ -19,8 +19,8 @@ export const PET_COLORS = {
 } as const;
 
 export const FLOWER_COLORS = {
-  stem: '#2F7552',
-  leaf: '#3F8A62',
+  stem: '#3C8A5E',
+  leaf: '#47986A',
   center: '#E9B949',
   petals: ['#FFFDF6', '#F5A08C', '#C9B8F2', '#FFDF85', '#F7BDD0', '#A9CDF5', '#EE7F78'],
 } as const;
@@ -73,8 +73,8 @@ export const SCENE_PALETTES: Record<DayPeriod, ScenePalette> = {
     sky: ['#7C79B3', '#D99AA8', '#FCC994'],
     sun: '#FFE2A0',
     cloud: '#F7C9BE',
-    hills: ['#8B9A92', '#69947C', '#558469'],
-    tree: '#6C8580',
+    hills: ['#9C9FA3', '#7FA68A', '#6B9A7A'],
+    tree: '#7C8D8E',
     sea: '#7E92B8',
     sand: ['#E5C09C', '#D7AD88'],
     parasol: '#C2605A',
@@ -85,10 +85,10 @@ export const SCENE_PALETTES: Record<DayPeriod, ScenePalette> = {
     sky: ['#16263A', '#213A4A', '#32525A'],
     sun: '#FBF0D3',
     cloud: '#3C5666',
-    hills: ['#27473A', '#2F5843', '#3A6A4F'],
+    hills: ['#22403A', '#28503F', '#2F5C45'],
     tree: '#1F3C33',
     sea: '#27526A',
-    sand: ['#807B6C', '#716C5F'],
+    sand: ['#8C8A84', '#7B7A78'],
     parasol: '#965A54',
     parasolStripe: '#BDB6A6',
     wood: '#463A31',

@@ -1,12 +1,13 @@
 import type { Mood } from '@/core/domain/mood';
 import type { Box, Point } from './drawing';
+import * as head from './head-drawings';
 import type { Layer } from './layer';
 import * as drawings from './pet-drawings';
 
 const GROUND_PIVOT: Point = [120, 218];
 const SHOULDER_PIVOT: Point = [94, 169];
 const EAR_LAYER: Layer = {
-  drawing: drawings.EAR,
+  drawing: head.EAR,
   pivot: [82, 72],
   bindings: { angle: 'earAngle' },
 };
@@ -18,25 +19,25 @@ function mirrorLayer(layer: Layer): Layer {
 const FACE_LAYER: Layer = {
   bindings: { y: 'faceY' },
   children: [
-    { drawing: drawings.BLUSH, bindings: { opacity: 'blush' } },
+    { drawing: head.BLUSH, bindings: { opacity: 'blush' } },
     {
       pivot: [120, 111],
       loop: 'blink',
       children: [
-        { drawing: drawings.OPEN_EYES, bindings: { opacity: 'openEyes' } },
-        { drawing: drawings.DROWSY_EYES, bindings: { opacity: 'drowsyEyes' } },
+        { drawing: head.OPEN_EYES, bindings: { opacity: 'openEyes' } },
+        { drawing: head.DROWSY_EYES, bindings: { opacity: 'drowsyEyes' } },
       ],
     },
-    { drawing: drawings.SMILING_EYES, bindings: { opacity: 'smilingEyes' } },
-    { drawing: drawings.CLOSED_EYES, bindings: { opacity: 'closedEyes' } },
-    { drawing: drawings.SUNGLASSES, bindings: { opacity: 'sunglasses' } },
-    { drawing: drawings.OPEN_MOUTH, pivot: [120, 126], bindings: { scaleY: 'mouthScaleY' } },
-    { drawing: drawings.NOSE_AND_SMILE },
+    { drawing: head.SMILING_EYES, bindings: { opacity: 'smilingEyes' } },
+    { drawing: head.CLOSED_EYES, bindings: { opacity: 'closedEyes' } },
+    { drawing: head.SUNGLASSES, bindings: { opacity: 'sunglasses' } },
+    { drawing: head.OPEN_MOUTH, pivot: [120, 126], bindings: { scaleY: 'mouthScaleY' } },
+    { drawing: head.NOSE_AND_SMILE },
   ],
 };
 
-/** The square of `PET_FRAME` that holds `HEAD_LAYER` in every rest pose. */
-export const HEAD_BOX: Box = [27, -2, 186, 186];
+/** The square of `PET_FRAME` that holds `HEAD_LAYER` while `headAngle` is 0. */
+export const HEAD_BOX: Box = [24, -5, 192, 192];
 
 export const HEAD_LAYER: Layer = {
   pivot: [120, 140],
@@ -45,7 +46,7 @@ export const HEAD_LAYER: Layer = {
   children: [
     { ...EAR_LAYER, loop: 'twitch' },
     mirrorLayer(EAR_LAYER),
-    { drawing: drawings.HEAD },
+    { drawing: head.HEAD },
     FACE_LAYER,
   ],
 };

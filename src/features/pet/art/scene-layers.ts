@@ -16,7 +16,7 @@ export type Backdrop = 'meadow' | 'beach';
 /** The coordinate space of every scene drawing. */
 export const SCENE_FRAME: Box = [0, 0, 360, 270];
 /** The position of `PET_FRAME` within `SCENE_FRAME`. */
-export const PET_BOX: Box = [77, 62, 206, 206];
+export const PET_BOX: Box = [82, 72, 196, 196];
 
 export function getDayPeriod(time: LocalTime): DayPeriod {
   const hour = getHour(time);
