@@ -5,3 +5,4 @@ export { Pet } from './pet';
 export { PetCard } from './pet-card';
 export { PetFace } from './pet-face';
 export { PetScene } from './pet-scene';
+export { SpeechBubble } from './speech-bubble';
