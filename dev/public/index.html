@@ -32,6 +32,24 @@
       textarea {
         field-sizing: content;
       }
+      /* Gives the browser's switch the size and thumb of the iOS one. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+        & > div:first-child {
+          height: 100%;
+          border-radius: 16px !important;
+        }
+        & > div:nth-child(2) {
+          width: 31px !important;
+          height: 31px !important;
+          scale: 0.87;
+          background: white !important;
+        }
+        &:has(> :checked) > div:nth-child(2) {
+          margin-left: -31px !important;
+        }
+      }
       /* react-native-safe-area-context reads its insets from the padding of this element. */
       body > div[style*='safe-area-inset'] {
         padding: 59px 0 34px !important;

@@ -64,7 +64,13 @@ export function ListRow(props: ListRowProps): ReactElement {
       ) : null}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    return (
+      <View aria-disabled={isDisabled} style={[styles.row, isDisabled && styles.disabled]}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Pressable
       role={isOption ? 'radio' : 'button'}

@@ -21,6 +21,7 @@ export function SwitchRow({
   return (
     <ListRow
       {...rowProps}
+      isDisabled={isDisabled}
       trailing={
         <Switch
           aria-label={rowProps.title}
