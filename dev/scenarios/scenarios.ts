@@ -1,4 +1,5 @@
 import type { AppData } from '@/core/domain/app-data';
+import { appendList, getNextListColor, MAX_LIST_COUNT } from '@/core/domain/list-edits';
 import { addDays, DAY_MS } from '@/core/domain/local-date';
 import type { Moment } from '@/core/domain/moment';
 import type { FakeServices } from '../fake-services';
@@ -35,6 +36,15 @@ function createLapsedData(moment: Moment): AppData {
   };
 }
 
+function createManyListsData(moment: Moment): AppData {
+  let data = createTypicalData(moment);
+  for (let count = data.lists.length + 1; count <= MAX_LIST_COUNT; count += 1) {
+    const fields = { name: `Project ${count}`, colorHex: getNextListColor(data.lists) };
+    data = appendList(data, `list-${count}`, fields, moment);
+  }
+  return data;
+}
+
 export const SCENARIOS = {
   'first-launch': {},
   empty: { createData: createMemberData },
@@ -45,6 +55,7 @@ export const SCENARIOS = {
     createData: createMemberData,
     configureFakes: ({ mail }) => mail.state.setState({ hasAccount: false }),
   },
+  'many-lists': { createData: createManyListsData },
   'many-due-today': { createData: createManyDueTodayData },
   'large-dataset': { createData: createLargeData, isInMemory: true },
 } satisfies Record<string, Scenario>;

@@ -20,6 +20,8 @@ interface SheetProps {
   onClose: () => void;
   /** Set to false when the content has its own vertical gesture, such as a picker wheel. */
   isContentDraggable?: boolean;
+  /** Called when the opening animation ends. Focus a field here: `autoFocus` displaces the sheet. */
+  onOpen?: () => void;
   children: ReactNode;
 }
 
@@ -43,6 +45,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({
   title,
   onClose,
+  onOpen,
   isContentDraggable = true,
   children,
 }: SheetProps): ReactElement {
@@ -50,6 +53,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  const hasOpenedRef = useRef(false);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -60,9 +64,16 @@ export function Sheet({
     };
   }, []);
 
+  function handleIndexChange(index: number): void {
+    if (index < 0 || hasOpenedRef.current) return;
+    hasOpenedRef.current = true;
+    onOpen?.();
+  }
+
   return (
     <BottomSheetModal
       ref={sheetRef}
+      onChange={handleIndexChange}
       // The library also reports the closing animation that follows an unmount.
       onDismiss={() => isMountedRef.current && onClose()}
       // An accessible container would hide its controls from VoiceOver.
