@@ -45,7 +45,7 @@ const TOGGLES: Toggle[] = [
 function selectFooter({ data, moment }: AppState): string {
   if (!hasAccess(data, moment.now)) return `Paused while ${data.pet.name} is asleep.`;
   if (data.vacation.active) return 'Paused while you’re away. Your choices are kept.';
-  return 'Reminders for tasks with no time also arrive at the rundown time.';
+  return 'Reminders with no time use the rundown time.';
 }
 
 /** The notification group of the You tab, with the notices that apply to it. */
