@@ -7,7 +7,6 @@ import type {
   NotificationService,
 } from '@/core/services/notifications/notification-service';
 import { readMoment } from '@/core/store/app-store';
-import { createFakeClock } from './clock.fake';
 
 interface FakeNotificationsState {
   permission: NotificationPermission;
@@ -29,7 +28,7 @@ export interface FakeNotifications extends NotificationService {
   emit: (response: NotificationResponse) => void;
 }
 
-export function createFakeNotifications(clock: Clock = createFakeClock()): FakeNotifications {
+export function createFakeNotifications(clock: Clock): FakeNotifications {
   const state = createStore<FakeNotificationsState>(() => ({
     permission: 'undetermined',
     promptResult: 'granted',

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { UNDO_TIMEOUT_MS } from '@/core/domain/completion';
 import type { LocalDate } from '@/core/domain/local-date';
@@ -12,10 +12,17 @@ import { useShowToast } from '@/ui/components/toast-context';
 
 const STALE_REMINDER_MESSAGE = 'That reminder is out of date, so nothing changed.';
 
+function openHome(): void {
+  // With a screen above the tabs, `navigate` would push a second copy of them.
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
+}
+
 /** Handles taps on notifications and their actions. Mount it once, beside the root navigator. */
 export function NotificationRouter(): null {
   const store = useAppStore();
   const showToast = useShowToast();
+  const pathname = usePathname();
 
   function completeOccurrence(taskId: string, occurrenceDate: LocalDate): void {
     const completionId = completeTask(store, { taskId, occurrenceDate });
@@ -34,14 +41,14 @@ export function NotificationRouter(): null {
 
   const handleResponse = useEffectEvent(({ action, item }: NotificationResponse) => {
     const { taskId, occurrenceDate } = item;
-    if (!taskId || !occurrenceDate) return router.navigate('/');
+    if (!taskId || !occurrenceDate) return openHome();
     if (findRecord(store.getState().data.tasks, taskId)?.status !== 'open') {
       return showToast({ message: 'That one is already off your list.' });
     }
     if (!requireAccess(store)) return;
     if (action === 'complete') completeOccurrence(taskId, occurrenceDate);
     else if (action === 'snooze') snoozeOccurrence(taskId, occurrenceDate);
-    else router.navigate({ pathname: '/task/[id]', params: { id: taskId } });
+    else if (pathname !== `/task/${taskId}`) router.push(`/task/${taskId}`);
   });
 
   useEffect(
