@@ -2,9 +2,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
+import { selectTodayTasks } from '@/core/domain/task-selectors';
+import { useAppStore } from '@/core/store/store-context';
 import { QuickAdd } from '@/features/quick-add';
 import { buildRowItems, RowFrame, TaskItemView } from '@/features/tasks';
 import { Chip } from '@/ui/components/chip';
+import { useShowToast } from '@/ui/components/toast-context';
 import { UpNextMessage } from './up-next-message';
 import type { HomeTasks } from './use-home-tasks';
 import type { SmallTaskPicker } from './use-small-task-picker';
@@ -24,9 +27,19 @@ export const UpNextSection = memo(function UpNextSection({
   pickSmallTask,
   registerRow,
 }: UpNextSectionProps): ReactElement {
+  const store = useAppStore();
+  const showToast = useShowToast();
   const { today, todayTasks } = homeTasks;
   const taskCount = todayTasks.length;
   const rows = buildRowItems(todayTasks.slice(0, UP_NEXT_ROW_LIMIT), { hasTrailingRow: true });
+
+  // A task that sorts past the limit does not appear beside the field.
+  function confirmDistantTask(taskId: string): void {
+    const currentTasks = selectTodayTasks(store.getState().data.tasks, today);
+    const index = currentTasks.findIndex(({ id }) => id === taskId);
+    if (index >= UP_NEXT_ROW_LIMIT) showToast({ message: 'Task added · Also today' });
+  }
+
   return (
     <>
       <TaskItemView
@@ -54,7 +67,7 @@ export const UpNextSection = memo(function UpNextSection({
         </RowFrame>
       ) : null}
       <RowFrame isLast>
-        <QuickAdd defaultDueDate={today} />
+        <QuickAdd defaultDueDate={today} onAdded={confirmDistantTask} />
       </RowFrame>
     </>
   );

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { sortLists } from '@/core/domain/task-list';
 import { Chip } from '@/ui/components/chip';
@@ -20,8 +20,17 @@ export const ListPicker = memo(function ListPicker({
   onChange,
 }: ListPickerProps): ReactElement {
   const lists = useRowsState((state) => state.lists);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // These two can also be selected from outside the picker, while their chip is off screen.
+  useEffect(() => {
+    if (filter.kind === 'all') scrollRef.current?.scrollTo({ x: 0 });
+    if (filter.kind === 'completed') scrollRef.current?.scrollToEnd();
+  }, [filter.kind]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       role="radiogroup"
       aria-label="List"
       horizontal

@@ -12,6 +12,7 @@ import { FloatingAddButton } from '@/ui/components/floating-add-button';
 import { IconButton } from '@/ui/components/icon-button';
 import { PageHeader } from '@/ui/components/page-header';
 import { Screen } from '@/ui/components/screen';
+import { useShowToast } from '@/ui/components/toast-context';
 import { spacing } from '@/ui/theme';
 import { ALL_TASKS, ListPicker, type TaskFilter } from './list-picker';
 import { RowFrame } from './rows/row-frame';
@@ -35,6 +36,7 @@ function useTaskFilter(): [TaskFilter, (filter: TaskFilter) => void] {
 
 function TasksContent(): ReactElement {
   const store = useAppStore();
+  const showToast = useShowToast();
   const listRef = useRef<FlashListRef<TaskItem>>(null);
   const [filter, setFilter] = useTaskFilter();
   const [order, setOrder] = useState<SortOrder>('dueDate');
@@ -52,6 +54,12 @@ function TasksContent(): ReactElement {
     if (requireAccess(store)) router.push(href);
   }
 
+  // An undated task joins the last section, which is usually off screen.
+  function confirmUndatedTask(taskId: string): void {
+    const task = findRecord(store.getState().data.tasks, taskId);
+    if (!task?.dueDate) showToast({ message: 'Task added · Anytime' });
+  }
+
   const header = (
     <>
       <View style={styles.header}>
@@ -65,7 +73,7 @@ function TasksContent(): ReactElement {
       {/* Hidden and not unmounted, which keeps a half-typed task. */}
       <View style={(isCompleted || isSearching) && styles.hidden}>
         <RowFrame isFirst isLast>
-          <QuickAdd listId={listId} />
+          <QuickAdd listId={listId} onAdded={confirmUndatedTask} />
         </RowFrame>
       </View>
     </>

@@ -66,50 +66,53 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
   }
 
   const row = (
-    <RowFrame isFirst={props.isFirst} isLast={props.isLast}>
-      <SwipeRow
-        rowKey={rowKey}
-        onComplete={completion ? undefined : toggleRow}
-        onDelete={canDelete ? deleteRow : undefined}
-      >
-        {(isSwiping) => (
-          <>
-            <Pressable
-              role="button"
-              aria-label={task.title}
-              accessibilityValue={{ text: summary.spokenText }}
-              accessibilityActions={spokenActions.map(({ name, label }) => ({ name, label }))}
-              onAccessibilityAction={({ nativeEvent }) => runSpokenAction(nativeEvent.actionName)}
-              disabled={isSwiping}
-              delayLongPress={LONG_PRESS_DELAY_MS}
-              onPress={() => actions.openEditor(task)}
-              onLongPress={openMenu}
-              style={({ pressed }) => [
-                styles.body,
-                isHighlighted && styles.highlighted,
-                pressed && styles.pressed,
-              ]}
-            >
-              <TaskRowContent
-                task={task}
-                summary={summary}
-                isChecked={isChecked}
-                isHighlighted={isHighlighted}
-              />
-            </Pressable>
-            <CheckCircle
-              label={task.title}
+    <SwipeRow
+      rowKey={rowKey}
+      onComplete={completion ? undefined : toggleRow}
+      onDelete={canDelete ? deleteRow : undefined}
+    >
+      {(isSwiping) => (
+        <>
+          <Pressable
+            role="button"
+            aria-label={task.title}
+            accessibilityValue={{ text: summary.spokenText }}
+            accessibilityActions={spokenActions.map(({ name, label }) => ({ name, label }))}
+            onAccessibilityAction={({ nativeEvent }) => runSpokenAction(nativeEvent.actionName)}
+            disabled={isSwiping}
+            delayLongPress={LONG_PRESS_DELAY_MS}
+            onPress={() => actions.openEditor(task)}
+            onLongPress={openMenu}
+            style={({ pressed }) => [
+              styles.body,
+              isHighlighted && styles.highlighted,
+              pressed && styles.pressed,
+            ]}
+          >
+            <TaskRowContent
+              task={task}
+              summary={summary}
               isChecked={isChecked}
-              isJustChecked={isChecked && transition === 'toggled'}
-              isLocked={!isLatest}
-              onPress={isSwiping ? undefined : toggleRow}
+              isHighlighted={isHighlighted}
             />
-          </>
-        )}
-      </SwipeRow>
+          </Pressable>
+          <CheckCircle
+            label={task.title}
+            isChecked={isChecked}
+            isJustChecked={isChecked && transition === 'toggled'}
+            isLocked={!isLatest}
+            onPress={isSwiping ? undefined : toggleRow}
+          />
+        </>
+      )}
+    </SwipeRow>
+  );
+  const isLeaving = transition === 'toggledLeaving' || transition === 'deletedLeaving';
+  return (
+    <RowFrame isFirst={props.isFirst} isLast={props.isLast}>
+      {isLeaving ? <Collapse>{row}</Collapse> : row}
     </RowFrame>
   );
-  return transition && transition !== 'toggled' ? <Collapse>{row}</Collapse> : row;
 });
 
 const useStyles = createStyles(({ colors }) => ({
