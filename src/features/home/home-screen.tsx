@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowsProvider, TaskItemList, type TaskItem } from '@/features/tasks';
+import { WelcomeBackSheet } from '@/features/vacation';
 import { Screen } from '@/ui/components/screen';
 import { HomeTopSection } from './home-top-section';
 import { UpNextSection } from './up-next-section';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
       <RowsProvider>
         <HomeList />
       </RowsProvider>
+      <WelcomeBackSheet />
     </Screen>
   );
 }

@@ -1,6 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { getMood } from '@/core/domain/mood';
+import { useAppState } from '@/core/store/store-context';
 import { StorageNotice } from '@/features/backup';
+import { PetCard } from '@/features/pet';
+import { AwayCard } from '@/features/vacation';
 import { spacing } from '@/ui/theme';
 import { HomeHeader } from './home-header';
 
@@ -14,10 +18,12 @@ export const HomeTopSection = memo(function HomeTopSection({
   isVisible,
   onLayout,
 }: HomeTopSectionProps): ReactElement {
+  const isAway = useAppState(({ data, moment }) => getMood(data, moment.now) === 'away');
   return (
     <View onLayout={onLayout} style={styles.section}>
       <HomeHeader />
       <StorageNotice />
+      {isAway ? <AwayCard isVisible={isVisible} /> : <PetCard isVisible={isVisible} />}
     </View>
   );
 });

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppState } from '@/core/store/store-context';
+import { Pet } from '@/features/pet';
 import { Button } from '@/ui/components/button';
 import { EmptyState } from '@/ui/components/empty-state';
 import { spacing } from '@/ui/theme';
 import { ALL_TASKS, type TaskFilter } from './list-picker';
+
+const PET_SIZE = 120;
 
 interface TasksEmptyStateProps {
   filter: TaskFilter;
@@ -38,6 +41,7 @@ export function TasksEmptyState(props: TasksEmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <EmptyState
+        illustration={<Pet mood={isSearching ? 'calm' : 'happy'} size={PET_SIZE} />}
         {...describeEmptyState(props, petName)}
       >
         {isSearching ? (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { buildCompletion, buildData, buildTask } from '@test/builders';
 import { readSavedData, renderApp } from '@test/render-app';
 import {
@@ -167,6 +167,11 @@ describe('long-press menu', () => {
     return services;
   }
 
+  function moveToList(name: string): void {
+    pressButton('Move to list');
+    fireEvent.press(within(screen.getByLabelText('Move to list')).getByRole('radio', { name }));
+  }
+
   it('moves a task to tomorrow', async () => {
     const services = await openMenu(dentistTask);
     pressButton('Tomorrow');
@@ -197,15 +202,13 @@ describe('long-press menu', () => {
 
   it('moves a task to another list', async () => {
     const services = await openMenu(dentistTask);
-    pressButton('Move to list');
-    selectOption('Work');
+    moveToList('Work');
     expect((await readSavedData(services)).tasks).toMatchObject([{ listId: 'work' }]);
   });
 
   it('moves the task back to its list on Undo', async () => {
     const services = await openMenu(dentistTask);
-    pressButton('Move to list');
-    selectOption('Work');
+    moveToList('Work');
     pressButton('Undo');
     expect((await readSavedData(services)).tasks).toMatchObject([{ listId: 'inbox' }]);
   });

@@ -2,16 +2,13 @@ import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { CompletedEntry } from '@/core/domain/completed-entries';
-import { UNDO_TIMEOUT_MS } from '@/core/domain/completion';
 import { formatCount, formatRelativeDate } from '@/core/domain/format';
 import type { LocalDate } from '@/core/domain/local-date';
 import { getOccurrenceDate, type Task } from '@/core/domain/task';
 import { getFollowingOccurrence } from '@/core/domain/task-edits';
 import type { TaskList } from '@/core/domain/task-list';
-import { selectVariant } from '@/core/domain/variants';
 import type { AppStore } from '@/core/store/app-store';
 import {
   completeTask,
@@ -22,11 +19,11 @@ import {
   updateTask,
 } from '@/core/store/task-actions';
 import { requireAccess } from '@/core/store/update-data';
-import { Icon } from '@/ui/components/icon';
+import { Icon, type IconComponent } from '@/ui/components/icon';
 import type { Toast } from '@/ui/components/toast-context';
 import { playHaptic } from '@/ui/motion';
-import { COMPLETION_LINES } from './completion-lines';
 import type { RowsStore } from './rows-store';
+import { createCompletionToast, createUndoToast } from './undo-toast';
 
 /** The store's task actions together with their haptics, row transitions and undo toasts. */
 export interface TaskActions {
@@ -46,13 +43,8 @@ export function createTaskActions(
   rowsStore: RowsStore,
   showToast: (toast: Toast) => void,
 ): TaskActions {
-  function showUndoToast(message: string, leading: ReactNode, onPress: () => void): void {
-    showToast({
-      message,
-      leading,
-      action: { label: 'Undo', onPress },
-      durationMs: UNDO_TIMEOUT_MS,
-    });
+  function showUndoToast(message: string, icon: IconComponent, onUndo: () => void): void {
+    showToast(createUndoToast(message, <Icon icon={icon} color="inversePrimary" />, onUndo));
   }
 
   function changeDueDates(tasks: Task[], date: LocalDate, messagePrefix: string): void {
@@ -61,7 +53,7 @@ export function createTaskActions(
     const { moment, locale } = appStore.getState();
     showUndoToast(
       `${messagePrefix} ${formatRelativeDate(date, moment.today, locale)}`,
-      <Icon icon={CalendarCheck} color="inversePrimary" />,
+      CalendarCheck,
       () => rescheduleTasks(appStore, previousDates),
     );
   }
@@ -85,13 +77,7 @@ export function createTaskActions(
       );
       if (!completionId) return;
       playHaptic('success');
-      const { pet, completions } = appStore.getState().data;
-      const line = selectVariant(COMPLETION_LINES[task.effort], completions.length);
-      showUndoToast(
-        line.replace('{name}', () => pet.name),
-        undefined,
-        () => reopenTask(appStore, completionId),
-      );
+      showToast(createCompletionToast(appStore, task, completionId));
     },
     reopenRow({ task, completion, isLatest }) {
       if (!isLatest) {
@@ -110,9 +96,7 @@ export function createTaskActions(
         deleteTask(appStore, task.id),
       );
       if (!isDeleted) return;
-      showUndoToast('Task deleted', <Icon icon={Trash2} color="inversePrimary" />, () =>
-        restoreTask(appStore, task.id),
-      );
+      showUndoToast('Task deleted', Trash2, () => restoreTask(appStore, task.id));
     },
     moveToDate(tasks, date) {
       const subject = tasks.length > 1 ? ` ${formatCount(tasks.length, 'task')}` : '';
@@ -124,10 +108,8 @@ export function createTaskActions(
     },
     moveToList(task, list) {
       if (list.id === task.listId || !updateTask(appStore, task.id, { listId: list.id })) return;
-      showUndoToast(
-        `Moved to ${list.name}`,
-        <Icon icon={FolderInput} color="inversePrimary" />,
-        () => updateTask(appStore, task.id, { listId: task.listId }),
+      showUndoToast(`Moved to ${list.name}`, FolderInput, () =>
+        updateTask(appStore, task.id, { listId: task.listId }),
       );
     },
   };
