@@ -49,8 +49,18 @@ export function AbsenceTaskRow(props: AbsenceTaskRowProps): ReactElement {
         </AppText>
         <View style={styles.details}>
           {list ? <ColorDot color={list.colorHex} /> : null}
+          {list && !isSkipped ? (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.listName}
+            >
+              {list.name}
+            </AppText>
+          ) : null}
           <AppText variant="caption" color="textSecondary" style={styles.detail}>
-            {detail}
+            {list && !isSkipped ? `· ${detail}` : detail}
           </AppText>
           {task.repeatRule ? <Icon icon={Repeat} size={13} color="textSecondary" /> : null}
         </View>
@@ -72,6 +82,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   skipped: { textDecorationLine: 'line-through' },
-  details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  listName: { maxWidth: '40%' },
   detail: { flexShrink: 1 },
 });

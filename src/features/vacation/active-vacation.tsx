@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import type { LocalDate } from '@/core/domain/local-date';
-import { useAppState, useAppStore } from '@/core/store/store-context';
+import { useAppStore } from '@/core/store/store-context';
 import { changeVacationEnd, returnFromVacation } from '@/core/store/vacation-actions';
 import { Button } from '@/ui/components/button';
 import { ListRow } from '@/ui/components/list-row';
@@ -12,7 +12,6 @@ import { VacationEffectRows } from './vacation-effects';
 import { VacationHero } from './vacation-hero';
 import { EXTENSION_LINES } from './vacation-lines';
 import { VacationTaskGroup } from './vacation-task-group';
-import { describeVacationEnd } from './vacation-text';
 
 interface ActiveVacationProps {
   endsOn: LocalDate | undefined;
@@ -22,8 +21,6 @@ interface ActiveVacationProps {
 /** Manages the vacation in progress. Each change applies at once. */
 export function ActiveVacation({ endsOn, onEnded }: ActiveVacationProps): ReactElement {
   const store = useAppStore();
-  const today = useAppState((state) => state.moment.today);
-  const locale = useAppState((state) => state.locale);
   const vacationTasks = useVacationTasks(endsOn);
 
   function endVacation(): void {
@@ -34,18 +31,25 @@ export function ActiveVacation({ endsOn, onEnded }: ActiveVacationProps): ReactE
     <ScrollContent footer={<Button label="I’m back" onPress={endVacation} />}>
       <VacationHero
         speechLines={EXTENSION_LINES}
-        title={`Away ${describeVacationEnd(endsOn, today, locale)}`}
-        subtitle="Plans changed? Choose again, counting from today."
+        endsOn={endsOn}
+        subtitle="Plans changed? Choose again from today."
       />
       <DurationPicker endsOn={endsOn} onChange={(date) => changeVacationEnd(store, date)} />
       <VacationTaskGroup absenceTasks={vacationTasks?.absenceTasks}>
         <ListRow
           icon={CalendarClock}
           tone="accent"
-          title="Move to my first day back"
+          title="First day back"
           subtitle={vacationTasks?.returnDateText}
-          hasChevron={false}
-          onPress={vacationTasks?.moveTasks}
+          trailing={
+            <Button
+              isCompact
+              variant="secondary"
+              label="Move all"
+              accessibilityLabel="Move all to my first day back"
+              onPress={() => vacationTasks?.moveTasks()}
+            />
+          }
         />
       </VacationTaskGroup>
       <VacationEffectRows />

@@ -10,7 +10,7 @@ import { RowGroup } from '@/ui/components/row-group';
 import { playHaptic } from '@/ui/motion';
 import { spacing } from '@/ui/theme';
 import { VacationEffectSummary } from './vacation-effects';
-import { describeVacationEnd } from './vacation-text';
+import { describeVacation } from './vacation-text';
 
 /** Replaces the pet card on Home during a vacation. */
 export function AwayCard({ isVisible }: { isVisible?: boolean }): ReactElement | null {
@@ -28,7 +28,7 @@ export function AwayCard({ isVisible }: { isVisible?: boolean }): ReactElement |
     <View style={styles.cards}>
       <PetCard
         isVisible={isVisible}
-        subtitle={`Away ${describeVacationEnd(vacation.endsOn, today, locale, 'short')}`}
+        subtitle={describeVacation(vacation.endsOn, today, locale)}
         action={<Button isCompact variant="secondary" label="I’m back" onPress={endVacation} />}
       />
       <RowGroup>

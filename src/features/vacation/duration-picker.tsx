@@ -46,19 +46,22 @@ export function DurationPicker({ endsOn, onChange }: DurationPickerProps): React
   return (
     <View role="radiogroup" aria-label="Duration" style={styles.chips}>
       {VACATION_DURATIONS.map((duration) => (
-        <Chip
-          key={duration}
-          label={DURATION_LABELS[duration]}
-          isSelected={duration === selectedDuration}
-          onPress={() => selectDuration(duration)}
-        />
+        <View key={duration} style={styles.cell}>
+          <Chip
+            label={DURATION_LABELS[duration]}
+            isSelected={duration === selectedDuration}
+            onPress={() => selectDuration(duration)}
+          />
+        </View>
       ))}
-      <Chip
-        icon={CalendarDays}
-        label={pickedDate ? formatRelativeDate(pickedDate, today, locale) : 'Pick a date'}
-        isSelected={pickedDate !== undefined}
-        onPress={() => setIsPickerOpen(true)}
-      />
+      <View style={styles.cell}>
+        <Chip
+          icon={CalendarDays}
+          label={pickedDate ? formatRelativeDate(pickedDate, today, locale) : 'Pick a date'}
+          isSelected={pickedDate !== undefined}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </View>
       {isPickerOpen ? (
         <PickerSheet
           title="Last day away"
@@ -75,4 +78,5 @@ export function DurationPicker({ endsOn, onChange }: DurationPickerProps): React
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  cell: { flexGrow: 1, minWidth: 108 },
 });

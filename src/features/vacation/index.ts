@@ -1,3 +1,4 @@
 export { AwayCard } from './away-card';
 export { VacationScreen } from './vacation-screen';
+export { describeVacation } from './vacation-text';
 export { WelcomeBackSheet } from './welcome-back-sheet';

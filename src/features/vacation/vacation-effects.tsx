@@ -55,7 +55,11 @@ export function VacationEffectSummary(): ReactElement {
       {useVacationEffects().map(({ icon, title }) => (
         <View key={title} style={isStacked ? styles.row : styles.column}>
           <IconTile icon={icon} />
-          <AppText variant="caption" isCentered={!isStacked} style={styles.title}>
+          <AppText
+            variant="caption"
+            isCentered={!isStacked}
+            style={isStacked ? styles.rowTitle : styles.columnTitle}
+          >
             {title}
           </AppText>
         </View>
@@ -69,5 +73,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, paddingHorizontal: spacing.xxs, alignItems: 'center', gap: 6 },
   stack: { padding: spacing.md, gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
+  rowTitle: { flex: 1 },
+  // Each title takes two lines on every screen width.
+  columnTitle: { maxWidth: 96 },
 });

@@ -12,12 +12,10 @@ import { VacationEffectRows } from './vacation-effects';
 import { VacationHero } from './vacation-hero';
 import { DEPARTURE_LINES } from './vacation-lines';
 import { VacationTaskGroup } from './vacation-task-group';
-import { describeVacationEnd } from './vacation-text';
 
 export function VacationSetup({ onStarted }: { onStarted: () => void }): ReactElement {
   const store = useAppStore();
   const today = useAppState((state) => state.moment.today);
-  const locale = useAppState((state) => state.locale);
   const [chosenEndsOn, setChosenEndsOn] = useState(() => getDurationEnd(DEFAULT_DURATION, today));
   const [shouldMoveTasks, setShouldMoveTasks] = useState(false);
   // The chosen day can pass while the screen is open.
@@ -34,7 +32,7 @@ export function VacationSetup({ onStarted }: { onStarted: () => void }): ReactEl
     <ScrollContent footer={<Button label="Start vacation" onPress={submitVacation} />}>
       <VacationHero
         speechLines={DEPARTURE_LINES}
-        title={`Away ${describeVacationEnd(endsOn, today, locale)}`}
+        endsOn={endsOn}
         subtitle="For a trip, a sick day or a rest. It starts now."
       />
       <DurationPicker endsOn={endsOn} onChange={setChosenEndsOn} />
