@@ -29,7 +29,7 @@ export function ErrorScreen({
           message={
             isWriteFailing
               ? 'This screen couldn’t be shown. Your latest changes aren’t saved yet, so keep the app open and try again.'
-              : 'This screen couldn’t be shown. Your tasks and everything else you saved are still here.'
+              : 'This screen couldn’t be shown. Your tasks and all your data are safe.'
           }
         >
           <Button label="Try again" onPress={onRetry} />

@@ -59,14 +59,15 @@ export function FeedbackResult({
 }: FeedbackResultProps): ReactElement {
   const mood = useAppState(selectFeedbackMood);
   const title = TITLES[outcome.status];
+  const nextStep = describeNextStep(outcome);
   const isOpened = outcome.status === 'opened';
   const primaryButton = isOpened
     ? { label: 'Done', onPress: onClose }
     : { label: 'Try another mail app', onPress: actions.openOtherMailApp };
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibilityWithOptions(title, { queue: true });
-  }, [title]);
+    AccessibilityInfo.announceForAccessibility(`${title}. ${nextStep}`);
+  }, [title, nextStep]);
 
   function clearAndClose(): void {
     actions.clearMessage();
@@ -92,7 +93,7 @@ export function FeedbackResult({
             {title}
           </AppText>
           <AppText color="textSecondary" isCentered>
-            {describeNextStep(outcome)}
+            {nextStep}
           </AppText>
         </View>
       </FadeIn>

@@ -22,7 +22,7 @@ export function MailPreview({ mail }: { mail: FeedbackMail }): ReactElement {
   return (
     <RowGroup
       title="Your email"
-      footer="That’s the whole email. Your tasks, journal and letters are never attached."
+      footer="That’s all the email holds. Your tasks, journal and letters are never attached."
     >
       <HeaderField name="To" value={mail.recipient} />
       <HeaderField name="Subject" value={mail.subject} />

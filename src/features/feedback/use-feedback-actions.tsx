@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { FeedbackMail } from '@/core/domain/feedback-mail';
 import {
   clearFeedbackMessage,
@@ -11,7 +12,7 @@ import {
 } from '@/core/store/feedback-actions';
 import { useAppStore } from '@/core/store/store-context';
 import { Icon } from '@/ui/components/icon';
-import { useShowToast } from '@/ui/components/toast-context';
+import { useShowToast, type Toast } from '@/ui/components/toast-context';
 import { playHaptic } from '@/ui/motion';
 
 export interface FeedbackActions {
@@ -33,9 +34,15 @@ export function useFeedbackActions(mail: FeedbackMail): FeedbackActions {
   const [outcome, setOutcome] = useState<MailOutcome>();
   const [isOpening, setIsOpening] = useState(false);
 
+  function showStatus(toast: Toast): void {
+    // Above the keyboard, the toast would cover the footer's buttons.
+    Keyboard.dismiss();
+    showToast(toast);
+  }
+
   function reportCopy(isCopied: boolean, noun: 'text' | 'address'): void {
     playHaptic(isCopied ? 'success' : 'error');
-    showToast({
+    showStatus({
       message: isCopied ? `The ${noun} was copied.` : `Couldn’t copy the ${noun}. Try again.`,
       leading: <Icon icon={isCopied ? ClipboardCheck : CircleAlert} color="inversePrimary" />,
     });
@@ -59,7 +66,7 @@ export function useFeedbackActions(mail: FeedbackMail): FeedbackActions {
 
   function clearMessage(): void {
     const undo = clearFeedbackMessage(store);
-    showToast({ message: 'Draft cleared.', action: { label: 'Undo', onPress: undo } });
+    showStatus({ message: 'Draft cleared.', action: { label: 'Undo', onPress: undo } });
   }
 
   return {

@@ -1,7 +1,9 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/ui/components/icon';
 import { TextField } from '@/ui/components/text-field';
-import { typography } from '@/ui/theme';
+import { sizes, spacing, typography } from '@/ui/theme';
 import { StepQuestion } from './step-question';
 
 interface NameStepProps {
@@ -18,35 +20,50 @@ export function NameStep({ name, error, onChange, onSubmit }: NameStepProps): Re
     <StepQuestion
       title="What’s my name?"
       description={
-        isFocused ? undefined : 'I’ll keep you company and cheer for everything you get done.'
+        isFocused
+          ? undefined
+          : 'Welcome to Pet Do List! I’ll cheer for every little thing you get done.'
       }
     >
-      <TextField
-        label="Pet name"
-        isLabelHidden
-        placeholder="Pet name"
-        value={name}
-        error={error}
-        onChangeText={onChange}
-        onSubmitEditing={() => onSubmit()}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        autoCapitalize="words"
-        autoCorrect={false}
-        spellCheck={false}
-        returnKeyType="next"
-        selectTextOnFocus
-        style={styles.input}
-      />
+      <View>
+        <TextField
+          label="Pet name"
+          isLabelHidden
+          placeholder="Pet name"
+          value={name}
+          error={error}
+          onChangeText={onChange}
+          onSubmitEditing={() => onSubmit()}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          autoCapitalize="words"
+          autoCorrect={false}
+          spellCheck={false}
+          returnKeyType="next"
+          selectTextOnFocus
+          style={styles.input}
+        />
+        <View style={styles.icon}>
+          <Icon icon={Pencil} color="textSecondary" />
+        </View>
+      </View>
     </StepQuestion>
   );
 }
 
 const styles = StyleSheet.create({
   input: {
-    minHeight: 60,
+    minHeight: sizes.row,
+    paddingHorizontal: sizes.touchTarget,
     fontFamily: typography.heading.fontFamily,
     fontSize: 22,
     textAlign: 'center',
+  },
+  icon: {
+    position: 'absolute',
+    right: spacing.md,
+    height: sizes.row,
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
 });

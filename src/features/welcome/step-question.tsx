@@ -16,7 +16,7 @@ export function StepQuestion({ title, description, children }: StepQuestionProps
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <FadeIn style={styles.question}>
+    <FadeIn style={[styles.question, Boolean(description) && styles.spacious]}>
       <View style={styles.text}>
         <AppText
           role="heading"
@@ -27,7 +27,7 @@ export function StepQuestion({ title, description, children }: StepQuestionProps
           {title}
         </AppText>
         {description ? (
-          <AppText color="textSecondary" isCentered>
+          <AppText color="textSecondary" isCentered style={styles.description}>
             {description}
           </AppText>
         ) : null}
@@ -39,5 +39,7 @@ export function StepQuestion({ title, description, children }: StepQuestionProps
 
 const styles = StyleSheet.create({
   question: { gap: spacing.md },
-  text: { gap: spacing.xxs },
+  spacious: { paddingVertical: spacing.xs },
+  text: { alignItems: 'center', gap: spacing.xs },
+  description: { maxWidth: 310 },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LocalTime } from '@/core/domain/local-date';
-import { Pet, PetScene } from '@/features/pet';
+import { Pet, PetScene, SpeechBubble } from '@/features/pet';
 import { AppText } from '@/ui/components/app-text';
 import { createStyles, MAX_COMPACT_FONT_SCALE, radius, spacing } from '@/ui/theme';
 import type { PetResponse } from './pet-response';
@@ -29,8 +29,9 @@ export function WelcomePet({ response, skyTime }: WelcomePetProps): ReactElement
       {height >= MIN_SCENE_HEIGHT ? (
         <View style={[styles.frame, { maxWidth: sceneWidth }]}>
           <View style={[styles.scene, { width: sceneWidth }]}>
-            <PetScene {...petProps} speech={speech} backdrop="meadow" time={skyTime} />
+            <PetScene {...petProps} backdrop="meadow" time={skyTime} />
           </View>
+          <SpeechBubble text={speech} />
         </View>
       ) : (
         <View style={[styles.frame, styles.banner]}>
