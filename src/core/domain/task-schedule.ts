@@ -171,6 +171,11 @@ export function listDueDates(schedule: Schedule, today: LocalDate, count: number
   return dates;
 }
 
+/** A saved task can have its reminder on with no date to ring on. */
+export function hasReminder(schedule: Schedule): boolean {
+  return schedule.reminderOn && schedule.dueDate !== undefined;
+}
+
 /** The next date on which a reminder at `reminderTime` rings. Undefined if none is in the future. */
 export function getNextReminderDate(
   schedule: Schedule,

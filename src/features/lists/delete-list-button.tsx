@@ -9,6 +9,7 @@ import { useAppState, useAppStore } from '@/core/store/store-context';
 import { requireAccess } from '@/core/store/update-data';
 import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
+import { Icon } from '@/ui/components/icon';
 import { useShowToast } from '@/ui/components/toast-context';
 import { spacing } from '@/ui/theme';
 
@@ -35,8 +36,8 @@ export function DeleteListButton({ list, onDeleted }: DeleteListButtonProps): Re
     if (!removal) return;
     onDeleted();
     showToast({
-      message:
-        removal.taskIds.size > 0 ? `List deleted. Its tasks are in ${inboxName}.` : 'List deleted.',
+      message: 'List deleted',
+      leading: <Icon icon={Trash} color="inversePrimary" />,
       action: { label: 'Undo', onPress: () => undoDeletion(removal) },
     });
   }

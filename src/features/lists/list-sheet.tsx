@@ -27,12 +27,15 @@ export function ListSheet({ list, onAdded, onClose }: ListSheetProps): ReactElem
   const {
     control,
     handleSubmit,
+    setFocus,
     formState: { isDirty, errors },
   } = useForm<ListFields>({
     resolver: zodResolver(createListFormSchema(lists.filter(({ id }) => id !== list?.id))),
     defaultValues: { name: list?.name ?? '', colorHex: list?.colorHex ?? getNextListColor(lists) },
   });
-  const { field: nameField } = useController({ control, name: 'name' });
+  const {
+    field: { ref: nameRef, value: name, onChange: setName },
+  } = useController({ control, name: 'name' });
   const { field: colorField } = useController({ control, name: 'colorHex' });
 
   function saveList(fields: ListFields): void {
@@ -58,15 +61,16 @@ export function ListSheet({ list, onAdded, onClose }: ListSheetProps): ReactElem
   return (
     <Sheet
       title={list ? 'Edit list' : 'New list'}
+      onOpen={list ? undefined : () => setFocus('name')}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <TextField
+        ref={nameRef}
         label="Name"
         placeholder="Home, Work, Someday…"
-        value={nameField.value}
-        onChangeText={nameField.onChange}
+        value={name}
+        onChangeText={setName}
         error={errors.name?.message}
-        autoFocus={!list}
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />

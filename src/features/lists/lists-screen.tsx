@@ -7,6 +7,7 @@ import { sortLists, type TaskList } from '@/core/domain/task-list';
 import { moveList } from '@/core/store/list-actions';
 import { useAppState, useAppStore } from '@/core/store/store-context';
 import { requireAccess } from '@/core/store/update-data';
+import { Pet } from '@/features/pet';
 import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
 import { EmptyState } from '@/ui/components/empty-state';
@@ -40,6 +41,7 @@ export function ListsScreen(): ReactElement {
       >
         {lists.length === 1 ? (
           <EmptyState
+            illustration={<Pet mood="happy" size={160} />}
             title="A place for everything"
             message="Make a list for home, work or anything else, and give it a color."
           />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Pet } from '@/features/pet';
 import { Button } from '@/ui/components/button';
 import { EmptyState } from '@/ui/components/empty-state';
 import { ScrollContent } from '@/ui/components/scroll-content';
@@ -14,7 +15,7 @@ export function NotFoundState({
 }): ReactElement {
   return (
     <ScrollContent isCentered>
-      <EmptyState title={title} message={message}>
+      <EmptyState illustration={<Pet mood="calm" size={180} />} title={title} message={message}>
         <Button label="Go back" onPress={goBack} />
       </EmptyState>
     </ScrollContent>

@@ -20,14 +20,12 @@ export function ClearableRow(props: ClearableRowProps): ReactElement {
   const { value, clearLabel, onClear, ...rowProps } = props;
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <ListRow
-          {...rowProps}
-          value={value ?? 'None'}
-          hasChevron={!value}
-          trailing={value ? <View style={styles.buttonSpace} /> : null}
-        />
-      </View>
+      <ListRow
+        {...rowProps}
+        value={value ?? 'None'}
+        hasChevron={!value}
+        trailing={value ? <View style={styles.buttonSpace} /> : null}
+      />
       {value ? (
         <View style={styles.button}>
           <IconButton icon={X} label={clearLabel} isPlain onPress={onClear} />
@@ -38,8 +36,7 @@ export function ClearableRow(props: ClearableRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center' },
-  row: { flex: 1 },
+  container: { justifyContent: 'center' },
   buttonSpace: { width: 18 },
   button: { position: 'absolute', right: spacing.xxs },
 });

@@ -7,6 +7,7 @@ import { EMPTY_SCHEDULE, setDueDate } from '@/core/domain/task-schedule';
 import { useAppState } from '@/core/store/store-context';
 import { PickerSheet } from '@/features/pickers';
 import { Chip } from '@/ui/components/chip';
+import { spacing } from '@/ui/theme';
 import { ClearableRow } from './clearable-row';
 import type { ScheduleProps } from './schedule-props';
 
@@ -32,19 +33,22 @@ export function DueDateChips({ schedule, onChange }: ScheduleProps): ReactElemen
   return (
     <View role="radiogroup" aria-label="Date" style={styles.chips}>
       {presets.map((preset) => (
-        <Chip
-          key={preset.label}
-          label={preset.label}
-          isSelected={preset === selectedPreset}
-          onPress={() => onChange(setDueDate(schedule, preset.date))}
-        />
+        <View key={preset.label} style={styles.chip}>
+          <Chip
+            label={preset.label}
+            isSelected={preset === selectedPreset}
+            onPress={() => onChange(setDueDate(schedule, preset.date))}
+          />
+        </View>
       ))}
-      <Chip
-        label="Pick"
-        accessibilityLabel="Pick a date"
-        isSelected={schedule.dueDate !== undefined && !selectedPreset}
-        onPress={() => setIsPicking(true)}
-      />
+      <View style={styles.chip}>
+        <Chip
+          label="Pick"
+          accessibilityLabel="Pick a date"
+          isSelected={schedule.dueDate !== undefined && !selectedPreset}
+          onPress={() => setIsPicking(true)}
+        />
+      </View>
       {isPicking ? (
         <DueDateSheet schedule={schedule} onChange={onChange} onClose={() => setIsPicking(false)} />
       ) : null}
@@ -76,5 +80,6 @@ export function DueDateRow({ schedule, onChange }: ScheduleProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
+  chip: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { findRecord } from '@/core/domain/records';
 import {
@@ -10,6 +11,7 @@ import {
 import { useAppStore } from '@/core/store/store-context';
 import { deleteTask, restoreTask, updateTask } from '@/core/store/task-actions';
 import { NotFoundState } from '@/features/not-found';
+import { Icon } from '@/ui/components/icon';
 import { useShowToast } from '@/ui/components/toast-context';
 import { ModalScreen } from '@/ui/navigation/modal-screen';
 import { TaskEditor } from './task-editor';
@@ -44,7 +46,8 @@ function SavedTaskEditor({ taskId }: { taskId: string }): ReactElement {
   const deleteWithUndo = (): boolean => {
     if (!deleteTask(store, taskId)) return false;
     showToast({
-      message: 'Task deleted.',
+      message: 'Task deleted',
+      leading: <Icon icon={Trash} color="inversePrimary" />,
       action: { label: 'Undo', onPress: () => restoreTask(store, taskId) },
     });
     return true;

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { formatRelativeDate, formatTime } from '@/core/domain/format';
-import { getNextReminderDate, type Schedule } from '@/core/domain/task-schedule';
+import { getNextReminderDate, hasReminder, type Schedule } from '@/core/domain/task-schedule';
 import type { AppState } from '@/core/store/app-store';
 import { requestNotificationPermission } from '@/core/store/notification-actions';
 import { useAppState, useAppStore } from '@/core/store/store-context';
@@ -24,11 +24,12 @@ export function ReminderControls({ schedule, onChange }: ScheduleProps): ReactEl
   const store = useAppStore();
   const permission = useAppState((state) => state.notificationPermission);
   const description = useAppState((state) => describeReminder(schedule, state));
-  const isOn = schedule.reminderOn && schedule.dueDate !== undefined;
 
   function setReminder(reminderOn: boolean): void {
     onChange({ ...schedule, reminderOn });
-    if (reminderOn && permission === 'undetermined') void requestNotificationPermission(store);
+    if (!reminderOn || permission !== 'undetermined') return;
+    // After a failed request the permission notice stays, and its button tries again.
+    requestNotificationPermission(store).catch(() => undefined);
   }
 
   return (
@@ -36,7 +37,7 @@ export function ReminderControls({ schedule, onChange }: ScheduleProps): ReactEl
       icon={Bell}
       title="Reminder"
       subtitle={description}
-      isOn={isOn}
+      isOn={hasReminder(schedule)}
       isDisabled={!schedule.dueDate}
       onChange={setReminder}
     />

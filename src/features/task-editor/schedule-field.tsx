@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { TaskFormValues } from '@/core/domain/task-form';
+import { hasReminder } from '@/core/domain/task-schedule';
+import { NotificationPermissionNotice } from '@/features/notifications';
 import { RowGroup } from '@/ui/components/row-group';
 import { DueDateChips, DueDateRow } from './due-date-controls';
 import { DueTimeControls } from './due-time-controls';
@@ -30,6 +32,7 @@ export function ScheduleField({ isCompleted }: { isCompleted: boolean }): ReactE
         )}
         {isCompleted ? null : <ReminderControls {...scheduleProps} />}
       </RowGroup>
+      {hasReminder(schedule) && !isCompleted ? <NotificationPermissionNotice /> : null}
     </FormSection>
   );
 }

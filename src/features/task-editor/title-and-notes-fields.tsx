@@ -39,7 +39,7 @@ export function TitleAndNotesFields({
         ref={titleRef}
         label="Title"
         isLabelHidden
-        placeholder="What’s to do?"
+        placeholder="Name your task…"
         value={title}
         // The field wraps, but a title is one line, also when it is pasted.
         onChangeText={(text) => setTitle(text.replace(/[\r\n]+/g, ' '))}
@@ -73,7 +73,7 @@ export function TitleAndNotesFields({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  fields: { gap: spacing.xs },
+  fields: { paddingTop: spacing.sm, gap: spacing.xs },
   title: {
     minHeight: sizes.button,
     paddingHorizontal: 0,

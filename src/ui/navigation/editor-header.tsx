@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/app-text';
 import { Button } from '../components/button';
-import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
 import { goBack } from './go-back';
 
 /** The Cancel and Save header of a modal editor. */
@@ -13,6 +13,7 @@ export function EditorHeader({
   title: string;
   onSave: () => void;
 }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.header}>
       <Button variant="plain" isCompact label="Cancel" onPress={goBack} />
@@ -31,14 +32,16 @@ export function EditorHeader({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   header: {
     paddingLeft: spacing.xxs,
     paddingRight: spacing.screen,
     paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
   },
   title: { flex: 1, paddingLeft: spacing.xs },
   save: { paddingHorizontal: spacing.lg },
-});
+}));
