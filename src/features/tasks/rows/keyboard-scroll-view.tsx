@@ -27,7 +27,7 @@ export const KeyboardScrollView = forwardRef<KeyboardAwareScrollViewRef | null, 
         ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         onContentSizeChange={revealFocusedField}
       />
     );
