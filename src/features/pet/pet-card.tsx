@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import { getMood } from '@/core/domain/mood';
 import { getDayIndex } from '@/core/domain/variants';
@@ -59,6 +59,12 @@ export function PetCard({ isVisible = true, subtitle, action }: PetCardProps): R
   const speech = recentEvent
     ? selectSpeech({ ...speechState, event: recentEvent }, dayIndex + eventCount)
     : selectSpeech(speechState, dayIndex);
+
+  // Completions and undo are announced by their toast.
+  const announcement = recentEvent?.kind === 'petting' ? speech : undefined;
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   function handlePress() {
     playHaptic('petting');

@@ -1,7 +1,13 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { LocalTime } from '@/core/domain/local-date';
+import { FadeIn } from '@/ui/motion';
 import type { Flower } from './art/flowers';
+import {
+  BUTTERFLY_LAYER,
+  FIREFLIES_LAYER,
+  MIN_FLOWER_COUNT_FOR_INSECTS,
+} from './art/insect-layers';
 import { SCENE_PALETTES } from './art/palette';
 import {
   createBackdropLayer,
@@ -55,6 +61,14 @@ export function PetScene({
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <TempoContext value={isActive ? 1 : 0}>
             <LayerView layer={backdropLayer} frame={SCENE_FRAME} />
+            {deferredFlowers.length >= MIN_FLOWER_COUNT_FOR_INSECTS && (
+              <FadeIn style={StyleSheet.absoluteFill}>
+                <LayerView
+                  layer={period === 'night' ? FIREFLIES_LAYER : BUTTERFLY_LAYER}
+                  frame={SCENE_FRAME}
+                />
+              </FadeIn>
+            )}
           </TempoContext>
           <FlowerBed flowers={deferredFlowers} />
         </View>

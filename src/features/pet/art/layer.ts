@@ -11,7 +11,10 @@ export type LoopName =
   | 'shimmer'
   | 'float'
   | 'drift'
-  | 'wave';
+  | 'wave'
+  | 'glance'
+  | 'fly'
+  | 'flap';
 
 interface LayerValues {
   y: number;

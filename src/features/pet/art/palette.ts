@@ -27,6 +27,13 @@ export const FLOWER_COLORS = {
 
 export const SCENE_COLORS = { moon: '#FBF0D3', foam: '#FFFFFF' } as const;
 
+export const INSECT_COLORS = {
+  upperWing: '#EE7F78',
+  lowerWing: '#F6B26B',
+  body: '#5B4336',
+  firefly: '#FFE9A0',
+} as const;
+
 export type DayPeriod = 'dawn' | 'day' | 'dusk' | 'night';
 
 export interface ScenePalette {
@@ -73,8 +80,8 @@ export const SCENE_PALETTES: Record<DayPeriod, ScenePalette> = {
     sky: ['#7C79B3', '#D99AA8', '#FCC994'],
     sun: '#FFE2A0',
     cloud: '#F7C9BE',
-    hills: ['#9C9FA3', '#7FA68A', '#6B9A7A'],
-    tree: '#7C8D8E',
+    hills: ['#A695AD', '#7FA68A', '#6B9A7A'],
+    tree: '#857C9C',
     sea: '#7E92B8',
     sand: ['#E5C09C', '#D7AD88'],
     parasol: '#C2605A',
@@ -88,7 +95,7 @@ export const SCENE_PALETTES: Record<DayPeriod, ScenePalette> = {
     hills: ['#22403A', '#28503F', '#2F5C45'],
     tree: '#1F3C33',
     sea: '#27526A',
-    sand: ['#8C8A84', '#7B7A78'],
+    sand: ['#948A78', '#857B6B'],
     parasol: '#965A54',
     parasolStripe: '#BDB6A6',
     wood: '#463A31',

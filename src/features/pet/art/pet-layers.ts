@@ -1,10 +1,11 @@
 import type { Mood } from '@/core/domain/mood';
-import type { Box, Point } from './drawing';
+import type { Box, Drawing, Point } from './drawing';
 import * as head from './head-drawings';
 import type { Layer } from './layer';
 import * as drawings from './pet-drawings';
 
 const GROUND_PIVOT: Point = [120, 218];
+const EYES_PIVOT: Point = [120, 109];
 const SHOULDER_PIVOT: Point = [94, 169];
 const EAR_LAYER: Layer = {
   drawing: head.EAR,
@@ -16,16 +17,22 @@ function mirrorLayer(layer: Layer): Layer {
   return { pivot: GROUND_PIVOT, isMirrored: true, children: [layer] };
 }
 
+/** Open eyes also flatten as they fade, so that a change of expression looks like a blink. */
+function createEyesLayer(drawing: Drawing, key: 'openEyes' | 'drowsyEyes'): Layer {
+  return { drawing, pivot: EYES_PIVOT, bindings: { opacity: key, scaleY: key } };
+}
+
 const FACE_LAYER: Layer = {
+  loop: 'glance',
   bindings: { y: 'faceY' },
   children: [
     { drawing: head.BLUSH, bindings: { opacity: 'blush' } },
     {
-      pivot: [120, 111],
+      pivot: EYES_PIVOT,
       loop: 'blink',
       children: [
-        { drawing: head.OPEN_EYES, bindings: { opacity: 'openEyes' } },
-        { drawing: head.DROWSY_EYES, bindings: { opacity: 'drowsyEyes' } },
+        createEyesLayer(head.OPEN_EYES, 'openEyes'),
+        createEyesLayer(head.DROWSY_EYES, 'drowsyEyes'),
       ],
     },
     { drawing: head.SMILING_EYES, bindings: { opacity: 'smilingEyes' } },
@@ -100,8 +107,9 @@ export const MOOD_MARK_LAYERS: Partial<Record<Mood, Layer>> = {
   },
   sleeping: {
     children: [
-      { drawing: drawings.createSleepMark(196, 52, 10), loop: 'float', loopPhase: 0.5 },
-      { drawing: drawings.createSleepMark(212, 24, 15), loop: 'float', loopPhase: 0.3 },
+      { drawing: drawings.createSleepMark(182, 44, 9), loop: 'float', loopPhase: 0.7 },
+      { drawing: drawings.createSleepMark(198, 32, 12), loop: 'float', loopPhase: 0.45 },
+      { drawing: drawings.createSleepMark(216, 16, 16), loop: 'float', loopPhase: 0.2 },
     ],
   },
 };

@@ -1,6 +1,6 @@
 import { MAX_SCORE, MIN_SCORE, NEUTRAL_SCORE, type Mood } from '@/core/domain/mood';
 
-/** Opacities from 0 to 1. They are the only values that animate under Reduce Motion. */
+/** Opacities from 0 to 1. */
 const NEUTRAL_OPACITIES = {
   openEyes: 0,
   drowsyEyes: 0,
@@ -31,7 +31,7 @@ const NEUTRAL_TRANSFORMS = {
   mouthScaleY: 0,
 };
 
-export type Opacities = typeof NEUTRAL_OPACITIES;
+type Opacities = typeof NEUTRAL_OPACITIES;
 export type Transforms = typeof NEUTRAL_TRANSFORMS;
 export type Pose = Opacities & Transforms;
 
@@ -60,7 +60,7 @@ const MOOD_POSES: Record<Mood, Partial<Pose>> = {
   droopy: { drowsyEyes: 1 },
   calm: { openEyes: 1 },
   happy: { openEyes: 1 },
-  glowing: { smilingEyes: 1, leftArmAngle: 122, rightArmAngle: 122 },
+  glowing: { smilingEyes: 1, leftArmAngle: 122, rightArmAngle: 122, tailAngle: 22 },
   away: { sunglasses: 1, headAngle: -6, earAngle: -6, mouthScaleY: 0.45, blush: 0.6 },
   sleeping: {
     closedEyes: 1,

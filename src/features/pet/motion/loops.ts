@@ -32,6 +32,11 @@ function createRotation(degrees: number): Keyframe {
   return { transform: [{ rotate: `${degrees}deg` }] };
 }
 
+/** `x` and `y` are percentages of the frame. */
+function createOffset(x: number, y: number): Keyframe {
+  return { transform: [{ translateX: `${x}%` }, { translateY: `${y}%` }] };
+}
+
 export const LOOPS: Record<LoopName, Loop> = {
   breathe: {
     keyframes: createOscillation(
@@ -59,6 +64,36 @@ export const LOOPS: Record<LoopName, Loop> = {
     keyframes: createPulses(createRotation(0), createRotation(-13), [27, 29, 74]),
     durationMs: 17_000,
   },
+  glance: {
+    keyframes: {
+      '0%': createOffset(0, 0),
+      '28%': createOffset(0, 0),
+      '30%': createOffset(-1.6, 0.4),
+      '37%': createOffset(-1.6, 0.4),
+      '39%': createOffset(0, 0),
+      '80%': createOffset(0, 0),
+      '82%': createOffset(1.6, -0.6),
+      '87%': createOffset(1.6, -0.6),
+      '89%': createOffset(0, 0),
+      '100%': createOffset(0, 0),
+    },
+    durationMs: 23_000,
+  },
+  fly: {
+    keyframes: {
+      '0%': createOffset(0, 0),
+      '20%': createOffset(6, -9),
+      '45%': createOffset(-4, -13),
+      '65%': createOffset(-10, -2),
+      '85%': createOffset(-3, 8),
+      '100%': createOffset(0, 0),
+    },
+    durationMs: 14_000,
+  },
+  flap: {
+    keyframes: createOscillation({ transform: [{ scaleX: 1 }] }, { transform: [{ scaleX: 0.35 }] }),
+    durationMs: 520,
+  },
   twinkle: {
     keyframes: createOscillation(
       { opacity: 1, transform: [{ scale: 1 }] },
@@ -76,17 +111,11 @@ export const LOOPS: Record<LoopName, Loop> = {
     durationMs: 4200,
   },
   drift: {
-    keyframes: createOscillation(
-      { transform: [{ translateX: '-2%' }] },
-      { transform: [{ translateX: '3%' }] },
-    ),
+    keyframes: createOscillation(createOffset(-2, 0), createOffset(3, 0)),
     durationMs: 26_000,
   },
   wave: {
-    keyframes: createOscillation(
-      { transform: [{ translateY: '0.6%' }] },
-      { transform: [{ translateY: '-0.6%' }] },
-    ),
+    keyframes: createOscillation(createOffset(0, 0.6), createOffset(0, -0.6)),
     durationMs: 5200,
   },
 };

@@ -109,11 +109,11 @@ const PETTING_CLIPS: Variants<Clip> = [
   },
   {
     eyes: 'smilingEyes',
-    held: { earAngle: 10, mouthScaleY: 1, leftArmAngle: 40, rightArmAngle: 40 },
+    held: { earAngle: 10, mouthScaleY: 1, leftArmAngle: 85, rightArmAngle: 85 },
     keyframes: repeatKeyframes(
       3,
-      [140, { bodyAngle: -5, headAngle: 5, tailAngle: 22 }],
-      [140, { bodyAngle: 5, headAngle: -5, tailAngle: -10 }],
+      [190, { bodyAngle: -7, headAngle: -4, leftArmAngle: 125, tailAngle: 22 }],
+      [190, { bodyAngle: 7, headAngle: 4, rightArmAngle: 125, tailAngle: -10 }],
     ),
   },
 ];
@@ -157,7 +157,7 @@ export function applyExpression(clip: Clip, restPose: Pose): Pose {
   return { ...replaceEyes(restPose, clip.eyes), blush: REACTION_BLUSH };
 }
 
-/** The poses that play `clip` and end at `restPose`. Under Reduce Motion only opacities change. */
+/** The poses that play `clip` and end at `restPose`. Under Reduce Motion only the eyes and blush change. */
 export function buildPoseSteps(clip: Clip, restPose: Pose, isMotionReduced: boolean): PoseStep[] {
   const expressionPose = applyExpression(clip, restPose);
   const steps = isMotionReduced
