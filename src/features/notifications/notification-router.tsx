@@ -1,13 +1,14 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { UNDO_TIMEOUT_MS } from '@/core/domain/completion';
 import type { LocalDate } from '@/core/domain/local-date';
 import { findRecord } from '@/core/domain/records';
+import type { Task } from '@/core/domain/task';
 import type { NotificationResponse } from '@/core/services/notifications/notification-service';
 import { snoozeReminder } from '@/core/store/notification-actions';
 import { useAppStore } from '@/core/store/store-context';
-import { completeTask, reopenTask } from '@/core/store/task-actions';
+import { completeTask } from '@/core/store/task-actions';
 import { requireAccess } from '@/core/store/update-data';
+import { createCompletionToast } from '@/features/tasks';
 import { useShowToast } from '@/ui/components/toast-context';
 
 const STALE_REMINDER_MESSAGE = 'That reminder is out of date, so nothing changed.';
@@ -24,14 +25,10 @@ export function NotificationRouter(): null {
   const showToast = useShowToast();
   const pathname = usePathname();
 
-  function completeOccurrence(taskId: string, occurrenceDate: LocalDate): void {
-    const completionId = completeTask(store, { taskId, occurrenceDate });
-    if (!completionId) return showToast({ message: STALE_REMINDER_MESSAGE });
-    showToast({
-      message: `Done. ${store.getState().data.pet.name} loved that.`,
-      action: { label: 'Undo', onPress: () => reopenTask(store, completionId) },
-      durationMs: UNDO_TIMEOUT_MS,
-    });
+  function completeOccurrence(task: Task, occurrenceDate: LocalDate): void {
+    const completionId = completeTask(store, { taskId: task.id, occurrenceDate });
+    if (completionId) showToast(createCompletionToast(store, task, completionId));
+    else showToast({ message: STALE_REMINDER_MESSAGE });
   }
 
   function snoozeOccurrence(taskId: string, occurrenceDate: LocalDate): void {
@@ -42,11 +39,12 @@ export function NotificationRouter(): null {
   const handleResponse = useEffectEvent(({ action, item }: NotificationResponse) => {
     const { taskId, occurrenceDate } = item;
     if (!taskId || !occurrenceDate) return openHome();
-    if (findRecord(store.getState().data.tasks, taskId)?.status !== 'open') {
+    const task = findRecord(store.getState().data.tasks, taskId);
+    if (task?.status !== 'open') {
       return showToast({ message: 'That one is already off your list.' });
     }
     if (!requireAccess(store)) return;
-    if (action === 'complete') completeOccurrence(taskId, occurrenceDate);
+    if (action === 'complete') completeOccurrence(task, occurrenceDate);
     else if (action === 'snooze') snoozeOccurrence(taskId, occurrenceDate);
     else if (pathname !== `/task/${taskId}`) router.push(`/task/${taskId}`);
   });

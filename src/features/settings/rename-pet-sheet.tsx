@@ -19,7 +19,7 @@ interface RenamePetSheetProps {
 
 export function RenamePetSheet({ currentName, onClose }: RenamePetSheetProps): ReactElement {
   const store = useAppStore();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(renameFormSchema),
     defaultValues: { name: currentName },
     mode: 'onChange',
@@ -30,19 +30,19 @@ export function RenamePetSheet({ currentName, onClose }: RenamePetSheetProps): R
   });
 
   return (
-    <Sheet title="What will you call me?" onClose={onClose}>
+    <Sheet title="What will you call me?" onOpen={() => setFocus('name')} onClose={onClose}>
       <Controller
         control={control}
         name="name"
         render={({ field, fieldState }) => (
           <TextField
+            ref={field.ref}
             label="Pet name"
             value={field.value}
             onChangeText={field.onChange}
             onSubmitEditing={() => saveName()}
             error={fieldState.error?.message}
             counter={`${countCharacters(field.value.trim())} / ${MAX_PET_NAME_LENGTH}`}
-            autoFocus
             selectTextOnFocus
             autoCapitalize="words"
             autoCorrect={false}
