@@ -16,8 +16,7 @@ interface PickerSheetProps extends Pick<
   onClose: () => void;
 }
 
-/** The system date or time picker in a sheet. */
-export function PickerSheet({
+function PickerForm({
   title,
   initialValue,
   onPick,
@@ -34,7 +33,7 @@ export function PickerSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} isContentDraggable={false}>
+    <>
       <DateTimePicker
         {...pickerProps}
         value={value}
@@ -43,6 +42,15 @@ export function PickerSheet({
         accessibilityLabel={title}
       />
       <Button label="Done" onPress={confirmValue} />
+    </>
+  );
+}
+
+/** The system date or time picker in a sheet. */
+export function PickerSheet(props: PickerSheetProps): ReactElement {
+  return (
+    <Sheet title={props.title} onClose={props.onClose} isContentDraggable={false}>
+      <PickerForm {...props} />
     </Sheet>
   );
 }

@@ -40,7 +40,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 
 /**
  * A draggable sheet that is open while it is mounted. Its content renders in a portal outside the
- * navigator, so it must use `router` and not navigation hooks.
+ * navigator, so it must use `router` and not navigation hooks. The portal renders new props one
+ * effect late, so a controlled input must hold its state inside the content.
  */
 export function Sheet({
   title,
