@@ -9,6 +9,7 @@ import { ClockSection } from './clock-section';
 import { MailSection } from './mail-section';
 import { NotificationsSection } from './notifications-section';
 import { PanelSection, type SectionProps } from './panel-section';
+import { PetSection } from './pet-section';
 import { PickerSection } from './picker-section';
 import { StorageSection } from './storage-section';
 
@@ -51,6 +52,7 @@ export function DevPanel({ services, onLoadScenario }: DevPanelProps): ReactElem
               <Chip key={name} label={name} onPress={() => onLoadScenario(name)} />
             ))}
         </PanelSection>
+        <PetSection services={services} />
         <ClockSection services={services} />
         <StorageSection services={services} />
         <NotificationsSection services={services} />
