@@ -154,6 +154,16 @@ describe('From earlier', () => {
     expect(screen.getByText('7 left')).toBeOnTheScreen();
   });
 
+  it('does not move a repeating task that was just completed', async () => {
+    const repeatRule = { kind: 'everyN' as const, interval: 3 };
+    const services = await renderHome([
+      buildTask({ title: 'Run', dueDate: '2027-01-04', repeatRule }),
+    ]);
+    pressCheckbox('Run');
+    pressButton('Move to today');
+    expect((await readSavedData(services)).tasks).toMatchObject([{ dueDate: '2027-01-13' }]);
+  });
+
   it('restores the due dates on Undo', async () => {
     const services = await renderHome(buildTasks(1, '2027-01-08'));
     pressButton('Move to today');

@@ -4,6 +4,8 @@ export { RowFrame } from './rows/row-frame';
 export { TaskItemList, TaskItemView } from './rows/task-item-list';
 export { useRowsState, useRowsStore, useTaskActions } from './rows/rows-context';
 export { RowsProvider } from './rows/rows-provider';
+export { TaskRowContent } from './rows/task-row-content';
+export { summarizeTask } from './rows/task-summary';
 export { createCompletionToast } from './rows/undo-toast';
 export { EFFORT_ICONS, EFFORT_LABELS, PRIORITY_LABELS } from './task-labels';
 export { TasksScreen } from './tasks-screen';

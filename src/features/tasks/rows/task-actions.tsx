@@ -99,8 +99,12 @@ export function createTaskActions(
       showUndoToast('Task deleted', Trash2, () => restoreTask(appStore, task.id));
     },
     moveToDate(tasks, date) {
-      const subject = tasks.length > 1 ? ` ${formatCount(tasks.length, 'task')}` : '';
-      changeDueDates(tasks, date, `Moved${subject} to`);
+      // A row that was just completed or deleted is still displayed, but must not be moved.
+      const { transitions } = rowsStore.getState();
+      const movedTasks = tasks.filter(({ id }) => !transitions.has(id));
+      if (movedTasks.length === 0) return;
+      const subject = movedTasks.length > 1 ? ` ${formatCount(movedTasks.length, 'task')}` : '';
+      changeDueDates(movedTasks, date, `Moved${subject} to`);
     },
     skipOccurrence(task) {
       const nextDate = getFollowingOccurrence(task, rowsStore.getState().today);

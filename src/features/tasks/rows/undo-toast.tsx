@@ -1,14 +1,25 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { UNDO_TIMEOUT_MS } from '@/core/domain/completion';
 import type { Task } from '@/core/domain/task';
 import { selectVariant } from '@/core/domain/variants';
 import type { AppStore } from '@/core/store/app-store';
 import { reopenTask } from '@/core/store/task-actions';
-import { PetFace } from '@/features/pet';
+import { PetFace, type PetReaction } from '@/features/pet';
 import type { Toast } from '@/ui/components/toast-context';
 import { COMPLETION_LINES } from './completion-lines';
 
 const PET_FACE_SIZE = 40;
+
+/** Mounts the face's SVG after the frame that responds to the tap, while the toast is still faint. */
+function DeferredPetFace({ reaction }: { reaction: PetReaction }): ReactElement {
+  const isReady = useDeferredValue(true, false);
+  return (
+    <View style={{ width: PET_FACE_SIZE, height: PET_FACE_SIZE }}>
+      {isReady ? <PetFace size={PET_FACE_SIZE} reaction={reaction} /> : null}
+    </View>
+  );
+}
 
 export function createUndoToast(message: string, leading: ReactNode, onUndo: () => void): Toast {
   return {
@@ -26,10 +37,7 @@ export function createCompletionToast(store: AppStore, task: Task, completionId:
   return createUndoToast(
     // A replacer function keeps `$` patterns in the name literal.
     line.replace('{name}', () => pet.name),
-    <PetFace
-      size={PET_FACE_SIZE}
-      reaction={{ id: completionId, kind: 'completion', effort: task.effort }}
-    />,
+    <DeferredPetFace reaction={{ id: completionId, kind: 'completion', effort: task.effort }} />,
     () => reopenTask(store, completionId),
   );
 }
