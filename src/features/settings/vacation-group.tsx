@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
-import { formatDate } from '@/core/domain/format';
 import type { AppState } from '@/core/store/app-store';
 import { useAppState } from '@/core/store/store-context';
+import { describeVacation } from '@/features/vacation';
 import { ListRow } from '@/ui/components/list-row';
 import { RowGroup } from '@/ui/components/row-group';
 
-function selectSubtitle({ data: { vacation }, locale }: AppState): string {
+function selectSubtitle({ data: { vacation }, moment, locale }: AppState): string {
   if (!vacation.active) return 'For trips, sick days and rest';
-  if (!vacation.endsOn) return 'Away until you’re back';
-  return `Away through ${formatDate(vacation.endsOn, 'short', locale)}`;
+  return describeVacation(vacation.endsOn, moment.today, locale);
 }
 
 export function VacationGroup(): ReactElement {
