@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, type Control } from 'react-hook-form';
 import { createListFormSchema, getNextListColor, type ListFields } from '@/core/domain/list-edits';
 import type { TaskList } from '@/core/domain/task-list';
 import { addList, updateList } from '@/core/store/list-actions';
@@ -20,6 +20,31 @@ interface ListSheetProps {
   onClose: () => void;
 }
 
+interface NameFieldProps {
+  control: Control<ListFields>;
+  onSubmit: () => void;
+}
+
+/** It subscribes inside the sheet, whose portal passes on props late and would drop keystrokes. */
+function NameField({ control, onSubmit }: NameFieldProps): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'name' });
+  return (
+    <TextField
+      ref={ref}
+      label="Name"
+      placeholder="Home, Work, Someday…"
+      value={value}
+      onChangeText={onChange}
+      error={fieldState.error?.message}
+      returnKeyType="done"
+      onSubmitEditing={() => onSubmit()}
+    />
+  );
+}
+
 export function ListSheet({ list, onAdded, onClose }: ListSheetProps): ReactElement {
   const store = useAppStore();
   const lists = useAppState((state) => state.data.lists);
@@ -28,14 +53,11 @@ export function ListSheet({ list, onAdded, onClose }: ListSheetProps): ReactElem
     control,
     handleSubmit,
     setFocus,
-    formState: { isDirty, errors },
+    formState: { isDirty },
   } = useForm<ListFields>({
     resolver: zodResolver(createListFormSchema(lists.filter(({ id }) => id !== list?.id))),
     defaultValues: { name: list?.name ?? '', colorHex: list?.colorHex ?? getNextListColor(lists) },
   });
-  const {
-    field: { ref: nameRef, value: name, onChange: setName },
-  } = useController({ control, name: 'name' });
   const { field: colorField } = useController({ control, name: 'colorHex' });
 
   function saveList(fields: ListFields): void {
@@ -64,16 +86,7 @@ export function ListSheet({ list, onAdded, onClose }: ListSheetProps): ReactElem
       onOpen={list ? undefined : () => setFocus('name')}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
-      <TextField
-        ref={nameRef}
-        label="Name"
-        placeholder="Home, Work, Someday…"
-        value={name}
-        onChangeText={setName}
-        error={errors.name?.message}
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
-      />
+      <NameField control={control} onSubmit={submitForm} />
       <ColorPalette value={colorField.value} onChange={colorField.onChange} />
       <Button label={list ? 'Save' : 'Create list'} onPress={submitForm} />
       {list ? <DeleteListButton list={list} onDeleted={onClose} /> : null}
