@@ -17,6 +17,11 @@ test('only Inbox', async ({ page }) => {
   await captureScreen(page, 'lists-edit-inbox');
 });
 
+test('50 lists', async ({ page }) => {
+  await openApp(page, 'many-lists', { path: '/lists' });
+  await captureScreen(page, 'lists-full');
+});
+
 test('new list', async ({ page }) => {
   await openApp(page, 'typical', { path: '/lists' });
   await page.getByRole('button', { name: 'New list' }).click();

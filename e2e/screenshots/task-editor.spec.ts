@@ -1,4 +1,4 @@
-import { openApp, test } from '../support/app';
+import { openApp, pressDevControls, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 
 test('new task', async ({ page }) => {
@@ -40,6 +40,13 @@ test('repeat rules', async ({ page }) => {
   await page.getByRole('radio', { name: 'Every few days' }).click();
   await page.getByLabel('Number of days').fill('400');
   await captureScreen(page, 'task-editor-invalid-interval');
+});
+
+test('notifications denied', async ({ page }) => {
+  await openApp(page, 'typical', { path: '/task/open-0' });
+  await pressDevControls(page, 'Notifications denied', 'Leave and return');
+  await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'task-editor-notifications-denied');
 });
 
 test('unknown task', async ({ page }) => {
