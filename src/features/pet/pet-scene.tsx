@@ -54,7 +54,7 @@ export function PetScene({
   // A new flower mounts after the frame that responds to the tap.
   const deferredFlowers = useDeferredValue(flowers);
   return (
-    <View style={styles.scene}>
+    <View testID="pet-scene" style={styles.scene}>
       <View style={[styles.upperSky, { backgroundColor: SCENE_PALETTES[period].sky[0] }]} />
       {speech !== undefined && <SpeechBubble text={speech} />}
       <View style={styles.stage}>

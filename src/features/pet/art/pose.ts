@@ -89,7 +89,7 @@ export function getRestPose(mood: Mood, score = DEFAULT_SCORES[mood]): Pose {
     faceY: interpolate([2, 0, -3]),
     earAngle: interpolate([-40, -7, 10]),
     tailAngle: interpolate([42, 14, -10]),
-    mouthScaleY: interpolate([0, 0, 1.15]),
+    mouthScaleY: Math.min(interpolate([0, 0, 2.4]), 1.05),
     blush: interpolate([0.5, 0.45, 0.85]),
     glow: Math.max(interpolate([-1, -1, 1]), 0),
     ...MOOD_POSES[mood],
