@@ -1,11 +1,11 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import { selectTodayTasks } from '@/core/domain/task-selectors';
 import { useAppStore } from '@/core/store/store-context';
 import { QuickAdd } from '@/features/quick-add';
-import { buildRowItems, RowFrame, TaskItemView } from '@/features/tasks';
+import { buildRowItems, ListHeading, RowFrame, TaskItemView } from '@/features/tasks';
 import { Chip } from '@/ui/components/chip';
 import { useShowToast } from '@/ui/components/toast-context';
 import { UpNextMessage } from './up-next-message';
@@ -42,19 +42,14 @@ export const UpNextSection = memo(function UpNextSection({
 
   return (
     <>
-      <TaskItemView
-        item={{
-          type: 'heading',
-          key: 'heading-up-next',
-          title: 'Up next',
-          detail: taskCount > 0 ? formatCount(taskCount, 'left', 'left') : undefined,
-          control:
-            taskCount > PICK_THRESHOLD ? (
-              <View style={styles.pickControl}>
-                <Chip label="Pick something small" icon={Sparkles} onPress={pickSmallTask} />
-              </View>
-            ) : undefined,
-        }}
+      <ListHeading
+        title="Up next"
+        detail={taskCount > 0 ? formatCount(taskCount, 'left', 'left') : undefined}
+        control={
+          taskCount > PICK_THRESHOLD ? (
+            <Chip label="Pick something small" icon={Sparkles} onPress={pickSmallTask} />
+          ) : undefined
+        }
       />
       {rows.map((item) => (
         <View key={item.key} ref={(view) => registerRow(item.key, view)}>
@@ -72,5 +67,3 @@ export const UpNextSection = memo(function UpNextSection({
     </>
   );
 });
-
-const styles = StyleSheet.create({ pickControl: { maxWidth: '60%' } });

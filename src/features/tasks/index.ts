@@ -1,4 +1,5 @@
 export { ActionRow } from './rows/action-row';
+export { ListHeading } from './rows/list-heading';
 export { buildRowItems, type TaskItem } from './rows/task-items';
 export { RowFrame } from './rows/row-frame';
 export { TaskItemList, TaskItemView } from './rows/task-item-list';

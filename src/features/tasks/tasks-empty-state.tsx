@@ -7,7 +7,7 @@ import { EmptyState } from '@/ui/components/empty-state';
 import { spacing } from '@/ui/theme';
 import { ALL_TASKS, type TaskFilter } from './list-picker';
 
-const PET_SIZE = 120;
+const PET_SIZE = 140;
 
 interface TasksEmptyStateProps {
   filter: TaskFilter;
@@ -30,7 +30,7 @@ function describeEmptyState(
   }
   return {
     title: filter.kind === 'all' ? 'A clear list' : 'Nothing in this list',
-    message: `Add a task above. ${petName} likes the tiny ones too.`,
+    message: `Add a task above. ${petName} loves tiny ones.`,
   };
 }
 

@@ -6,11 +6,9 @@ import {
 } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import type { ReactElement, RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SectionHeader } from '@/ui/components/section-header';
 import { useTabBarClearance } from '@/ui/navigation/tab-bar-metrics';
-import { spacing } from '@/ui/theme';
 import { KeyboardScrollView } from './keyboard-scroll-view';
+import { ListHeading } from './list-heading';
 import type { TaskItem } from './task-items';
 import { TaskRow } from './task-row';
 
@@ -34,13 +32,7 @@ export function TaskItemView({ item }: { item: TaskItem }): ReactElement {
         />
       );
     case 'heading':
-      return (
-        <View style={styles.heading}>
-          <SectionHeader title={item.title} detail={item.detail}>
-            {item.control}
-          </SectionHeader>
-        </View>
-      );
+      return <ListHeading title={item.title} detail={item.detail} control={item.control} />;
     case 'element':
       return item.element;
   }
@@ -92,7 +84,3 @@ export function TaskItemList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
-});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { CompletedEntry } from '@/core/domain/completed-entries';
 import type { Task } from '@/core/domain/task';
+import type { ListHeadingProps } from './list-heading';
 
 /** A row's position in its card, which decides its rounded corners. */
 export interface RowPosition {
@@ -18,13 +19,9 @@ interface RowItem extends RowPosition {
   isDateShown: boolean;
 }
 
-interface HeadingItem {
+interface HeadingItem extends ListHeadingProps {
   type: 'heading';
   key: string;
-  title: string;
-  detail?: string;
-  /** A control at the trailing edge. */
-  control?: ReactElement;
 }
 
 interface ElementItem {

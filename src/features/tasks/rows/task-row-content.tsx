@@ -38,7 +38,7 @@ export const TaskRowContent = memo(function TaskRowContent({
     <>
       <View style={styles.text}>
         {isHighlighted ? (
-          <AppText variant="eyebrow" color="accent">
+          <AppText variant="eyebrow" color="primary">
             Start with this one
           </AppText>
         ) : null}

@@ -125,6 +125,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  highlighted: { backgroundColor: colors.accentContainer },
+  highlighted: { backgroundColor: colors.primaryContainer },
   pressed: { backgroundColor: colors.inputBackground },
 }));

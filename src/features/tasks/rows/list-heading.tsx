@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SectionHeader } from '@/ui/components/section-header';
+import { spacing } from '@/ui/theme';
+
+export interface ListHeadingProps {
+  title: string;
+  detail?: string;
+  /** At the trailing edge, or on its own line when the text size is enlarged. */
+  control?: ReactElement;
+}
+
+export function ListHeading({ title, detail, control }: ListHeadingProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > 1;
+  return (
+    <View style={styles.heading}>
+      <SectionHeader title={title} detail={detail}>
+        {isStacked ? null : control}
+      </SectionHeader>
+      {isStacked && control ? <View style={styles.stackedControl}>{control}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 10, paddingBottom: 2, paddingHorizontal: spacing.screen },
+  stackedControl: { alignItems: 'flex-start', paddingBottom: spacing.xxs },
+});
