@@ -1,4 +1,10 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import {
+  router,
+  useGlobalSearchParams,
+  usePathname,
+  type ErrorBoundaryProps,
+  type Href,
+} from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { updateFeedbackDraft } from '@/core/store/feedback-actions';
 import { useAppStore } from '@/core/store/store-context';
@@ -12,6 +18,10 @@ import { ErrorScreen } from './error-screen';
  */
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   const store = useAppStore();
+  const pathname = usePathname();
+  const params = useGlobalSearchParams();
+  // The navigator's state is discarded when it unmounts, so the first render keeps the route.
+  const [failedHref] = useState({ pathname, params });
   const [isFeedbackOpen, setIsFeedbackOpen] = useState(false);
 
   function openFeedback(): void {
@@ -19,8 +29,8 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
     setIsFeedbackOpen(true);
   }
 
-  function openHome(): void {
-    router.replace('/');
+  function openRoute(href: Href): void {
+    router.replace(href, { withAnchor: true });
     void retry();
   }
 
@@ -29,7 +39,11 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
       {isFeedbackOpen ? (
         <FeedbackScreen onClose={() => setIsFeedbackOpen(false)} />
       ) : (
-        <ErrorScreen onRetry={retry} onOpenHome={openHome} onOpenFeedback={openFeedback} />
+        <ErrorScreen
+          onRetry={() => openRoute(failedHref)}
+          onOpenHome={() => openRoute('/')}
+          onOpenFeedback={openFeedback}
+        />
       )}
       <ToastHost />
     </>

@@ -36,7 +36,7 @@ function selectFeedbackMood({ data, moment }: AppState): Mood {
 
 function describeNextStep(outcome: MailOutcome): string {
   if (outcome.status === 'opened') {
-    return 'Send it from your mail app when you’re ready. Your draft stays here until you clear it.';
+    return 'Finish up in your mail app. Your draft stays here until you clear it.';
   }
   return outcome.isCopied
     ? 'Your message was copied. Paste it into an email to the address below.'

@@ -31,7 +31,9 @@ export function WelcomePet({ response, skyTime }: WelcomePetProps): ReactElement
           <View style={[styles.scene, { width: sceneWidth }]}>
             <PetScene {...petProps} backdrop="meadow" time={skyTime} />
           </View>
-          <SpeechBubble text={speech} />
+          <View style={styles.speech}>
+            <SpeechBubble text={speech} />
+          </View>
         </View>
       ) : (
         <View style={[styles.frame, styles.banner]}>
@@ -63,6 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   scene: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+  speech: { paddingTop: spacing.xxs },
   banner: {
     paddingHorizontal: spacing.md,
     flexDirection: 'row',
