@@ -4,6 +4,7 @@ import type { AppData } from '@/core/domain/app-data';
 import type { FakeServices } from '@dev/fake-services';
 import { parseMailtoUrl } from '@dev/mail.fake';
 import { buildData, buildTask, MONDAY_MORNING } from '@test/builders';
+import { press } from '@test/press';
 import { advanceTimers, readSavedData, relaunchApp, renderApp } from '@test/render-app';
 import { createTestServices } from '@test/test-store';
 
@@ -17,11 +18,6 @@ async function openFeedback(mailState = {}, overrides: Partial<AppData> = {}) {
   services.buildConfig = { ...services.buildConfig, version: '1.0.0' };
   services.mail.state.setState(mailState);
   return renderApp({ services, url: '/feedback' });
-}
-
-async function press(name: string, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(0);
 }
 
 async function typeMessage(message: string) {

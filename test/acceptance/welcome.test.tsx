@@ -1,10 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { press } from '@test/press';
 import { advanceTimers, readSavedData, relaunchApp, renderApp } from '@test/render-app';
-
-async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(0);
-}
 
 async function typeName(name: string) {
   fireEvent.changeText(screen.getByLabelText('Pet name'), name);

@@ -1,11 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { buildData, buildTask } from '@test/builders';
-import { advanceTimers, renderApp } from '@test/render-app';
-
-async function press(name: string, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(0);
-}
+import { press } from '@test/press';
+import { renderApp } from '@test/render-app';
 
 /** Opens a date picker that throws while rendering. */
 async function openErrorScreen() {
