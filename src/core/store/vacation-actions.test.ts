@@ -267,6 +267,15 @@ describe('the review', () => {
     expect(openAt(store, '2027-01-15 09:00').pet.lastReturn?.absentFrom).toBe('2027-01-11');
   });
 
+  it('ignores a second answer', async () => {
+    const store = await createAwayStore('2027-01-12', buildData({ tasks: [DUE_TUESDAY] }));
+    openAt(store, '2027-01-13 09:00');
+    const reviewTasks = selectReviewTasks([DUE_TUESDAY], '2027-01-11', '2027-01-13');
+    const answer = { reviewTasks, skippedTaskIds: [], choice: 'today' as const };
+    answerReview(store, answer);
+    expect(answerReview(store, answer)).toBeUndefined();
+  });
+
   it('moves nothing and stays pending without access', async () => {
     const data = buildData({ tasks: [DUE_TUESDAY], membership: EXPIRING_MEMBERSHIP });
     const store = await createAwayStore('2027-01-12', data);

@@ -25,21 +25,27 @@ export function returnFromVacation(store: AppStore): boolean {
   return updateData(store, applyManualReturn);
 }
 
+function setReviewPending(store: AppStore, isReviewPending: boolean): void {
+  updateData(store, (data) => applyReviewPending(data, isReviewPending));
+}
+
 /**
  * Applies `answer` and closes the review. Returns the previous due dates for `undoReview`, or
  * undefined if no task was rescheduled. The review stays pending if rescheduling is refused.
+ * An answer is ignored when no review is pending.
  */
 export function answerReview(store: AppStore, answer: ReviewAnswer): DueDates | undefined {
-  const dueDates = planReview(store.getState().data, answer, readMoment(store.services.clock));
+  const { data } = store.getState();
+  if (!data.pet.lastReturn?.isReviewPending) return undefined;
+  const dueDates = planReview(data, answer, readMoment(store.services.clock));
   const previousDueDates = dueDates.size > 0 ? rescheduleTasks(store, dueDates) : undefined;
   if (dueDates.size === 0 || previousDueDates) {
-    updateData(store, (data) => applyReviewPending(data, false));
+    setReviewPending(store, false);
   }
   return previousDueDates;
 }
 
 /** Restores the due dates and reopens the review, so that the user can choose again. */
 export function undoReview(store: AppStore, previousDueDates: DueDates): void {
-  if (!rescheduleTasks(store, previousDueDates)) return;
-  updateData(store, (data) => applyReviewPending(data, true));
+  if (rescheduleTasks(store, previousDueDates)) setReviewPending(store, true);
 }

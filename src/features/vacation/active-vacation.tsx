@@ -36,21 +36,23 @@ export function ActiveVacation({ endsOn, onEnded }: ActiveVacationProps): ReactE
       />
       <DurationPicker endsOn={endsOn} onChange={(date) => changeVacationEnd(store, date)} />
       <VacationTaskGroup absenceTasks={vacationTasks?.absenceTasks}>
-        <ListRow
-          icon={CalendarClock}
-          tone="accent"
-          title="First day back"
-          subtitle={vacationTasks?.returnDateText}
-          trailing={
-            <Button
-              isCompact
-              variant="secondary"
-              label="Move all"
-              accessibilityLabel="Move all to my first day back"
-              onPress={() => vacationTasks?.moveTasks()}
-            />
-          }
-        />
+        {vacationTasks ? (
+          <ListRow
+            icon={CalendarClock}
+            tone="accent"
+            title={vacationTasks.moveLabel}
+            subtitle="Your first day back"
+            trailing={
+              <Button
+                isCompact
+                variant="secondary"
+                label="Move"
+                accessibilityLabel={vacationTasks.moveLabel}
+                onPress={vacationTasks.moveTasks}
+              />
+            }
+          />
+        ) : null}
       </VacationTaskGroup>
       <VacationEffectRows />
     </ScrollContent>

@@ -6,20 +6,17 @@ import type { AbsenceTask } from '@/core/domain/absence-tasks';
 import { formatCount } from '@/core/domain/format';
 import type { ReviewChoice } from '@/core/domain/return-review';
 import { getDayIndex, selectVariant } from '@/core/domain/variants';
-import { useAppState, useAppStore } from '@/core/store/store-context';
-import { answerReview, undoReview } from '@/core/store/vacation-actions';
+import { useAppState } from '@/core/store/store-context';
 import { PetFace } from '@/features/pet';
 import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
 import { Chip } from '@/ui/components/chip';
 import { Sheet } from '@/ui/components/sheet';
-import { useShowToast } from '@/ui/components/toast-context';
-import { playHaptic } from '@/ui/motion';
 import { spacing } from '@/ui/theme';
 import { AbsenceTaskList } from './absence-task-list';
 import { AbsenceTaskRow } from './absence-task-row';
+import { useReviewSubmit } from './use-review-submit';
 import { REVIEW_LINES } from './vacation-lines';
-import { describeReviewAnswer } from './vacation-text';
 
 /** Leaves room for the three choices on a 667-point screen. */
 const LIST_HEIGHT_RATIO = 0.34;
@@ -27,22 +24,15 @@ const LIST_HEIGHT_RATIO = 0.34;
 const MAX_SINGLE_DAY_TASK_COUNT = 4;
 
 /** Skips are applied together with the choice, so that one undo reverses everything. */
-export function ReviewSheet({ reviewTasks }: { reviewTasks: AbsenceTask[] }): ReactElement {
-  const store = useAppStore();
-  const showToast = useShowToast();
+export function ReviewSheet({ reviewTasks }: { reviewTasks: AbsenceTask[] }): ReactElement | null {
+  const { isSubmitted, submitAnswer } = useReviewSubmit();
   const today = useAppState((state) => state.moment.today);
   const [skippedTaskIds, setSkippedTaskIds] = useState<string[]>([]);
   const isSpreadSuggested = reviewTasks.length > MAX_SINGLE_DAY_TASK_COUNT;
+  if (isSubmitted) return null;
 
   function submitChoice(choice: ReviewChoice): void {
-    const answer = { reviewTasks, skippedTaskIds, choice };
-    const previousDueDates = answerReview(store, answer);
-    if (!previousDueDates) return;
-    playHaptic('success');
-    showToast({
-      message: describeReviewAnswer(answer),
-      action: { label: 'Undo', onPress: () => undoReview(store, previousDueDates) },
-    });
+    submitAnswer({ reviewTasks, skippedTaskIds, choice });
   }
 
   function toggleSkip(taskId: string): void {

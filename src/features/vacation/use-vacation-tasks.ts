@@ -8,8 +8,8 @@ import { useShowToast } from '@/ui/components/toast-context';
 
 export interface VacationTasks {
   absenceTasks: AbsenceTask[];
-  /** The first day after the vacation, formatted. */
-  returnDateText: string;
+  /** "Move to Mon, Jan 18". */
+  moveLabel: string;
   /** Moves the tasks to the first day after the vacation and offers undo. */
   moveTasks: () => void;
 }
@@ -40,5 +40,5 @@ export function useVacationTasks(endsOn: LocalDate | undefined): VacationTasks |
     });
   }
 
-  return { absenceTasks, returnDateText, moveTasks };
+  return { absenceTasks, moveLabel: `Move to ${returnDateText}`, moveTasks };
 }

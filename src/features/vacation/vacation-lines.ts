@@ -24,11 +24,11 @@ export const EXTENSION_LINES: Variants<string> = [
 
 /** Spoken in the welcome-back sheet. */
 export const REVIEW_LINES: Variants<string> = [
-  'I kept these safe for you.',
+  'I kept your list safe.',
   'Let’s ease back in together.',
   'One tap and we’re all settled.',
-  'I looked after these for you.',
-  'We can take these at your pace.',
+  'I looked after everything.',
+  'We’ll go at your pace.',
   'Everything is where you left it.',
-  'Let’s find these a good day.',
+  'Let’s make it a gentle week.',
 ];

@@ -38,14 +38,16 @@ export function VacationSetup({ onStarted }: { onStarted: () => void }): ReactEl
       <DurationPicker endsOn={endsOn} onChange={setChosenEndsOn} />
       <VacationEffectRows />
       <VacationTaskGroup absenceTasks={vacationTasks?.absenceTasks}>
-        <SwitchRow
-          icon={CalendarClock}
-          tone="accent"
-          title="Move to my first day back"
-          subtitle={vacationTasks?.returnDateText}
-          isOn={shouldMoveTasks}
-          onChange={setShouldMoveTasks}
-        />
+        {vacationTasks ? (
+          <SwitchRow
+            icon={CalendarClock}
+            tone="accent"
+            title={vacationTasks.moveLabel}
+            subtitle="Your first day back"
+            isOn={shouldMoveTasks}
+            onChange={setShouldMoveTasks}
+          />
+        ) : null}
       </VacationTaskGroup>
     </ScrollContent>
   );
