@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { LocalTime } from '@/core/domain/local-date';
 import { FadeIn } from '@/ui/motion';
@@ -37,8 +37,7 @@ interface PetSceneProps extends Omit<PetProps, 'size'> {
   pressLabel?: string;
 }
 
-/** The pet under the sky of `time`. It is 4:3, as wide as its parent, and has square corners. */
-export function PetScene({
+const SceneContent = memo(function SceneContent({
   backdrop,
   time,
   speech,
@@ -51,8 +50,6 @@ export function PetScene({
   const isActive = useIsScreenFocused() && isAnimated;
   const period = getDayPeriod(time);
   const backdropLayer = useMemo(() => createBackdropLayer(backdrop, period), [backdrop, period]);
-  // A new flower mounts after the frame that responds to the tap.
-  const deferredFlowers = useDeferredValue(flowers);
   return (
     <View testID="pet-scene" style={styles.scene}>
       <View style={[styles.upperSky, { backgroundColor: SCENE_PALETTES[period].sky[0] }]} />
@@ -61,7 +58,7 @@ export function PetScene({
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <TempoContext value={isActive ? 1 : 0}>
             <LayerView layer={backdropLayer} frame={SCENE_FRAME} />
-            {deferredFlowers.length >= MIN_FLOWER_COUNT_FOR_INSECTS && (
+            {flowers.length >= MIN_FLOWER_COUNT_FOR_INSECTS && (
               <FadeIn style={StyleSheet.absoluteFill}>
                 <LayerView
                   layer={period === 'night' ? FIREFLIES_LAYER : BUTTERFLY_LAYER}
@@ -70,7 +67,7 @@ export function PetScene({
               </FadeIn>
             )}
           </TempoContext>
-          <FlowerBed flowers={deferredFlowers} />
+          <FlowerBed flowers={flowers} />
         </View>
         <View style={styles.petBox}>
           <Pet {...petProps} size="100%" isAnimated={isAnimated} />
@@ -86,6 +83,12 @@ export function PetScene({
       </View>
     </View>
   );
+});
+
+/** The pet under the sky of `time`. It is 4:3, as wide as its parent, and has square corners. */
+export function PetScene(props: PetSceneProps): ReactElement {
+  // The scene updates after the frame that responds to a tap, so it adds nothing to that frame.
+  return <SceneContent {...useDeferredValue(props)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import type { Mood } from '@/core/domain/mood';
 import { PET_FRAME } from './art/pet-drawings';
@@ -26,8 +26,6 @@ export interface PetProps {
 export function Pet({ mood, score, size, reaction, isAnimated = true }: PetProps): ReactElement {
   const isActive = useIsScreenFocused() && isAnimated;
   const pose = usePose({ mood, score, reaction, isActive });
-  // Particles mount after the frame that responds to the tap.
-  const particleReaction = useDeferredValue(reaction);
   const markLayer = MOOD_MARK_LAYERS[mood];
   return (
     <View aria-hidden style={[styles.pet, { width: size, height: size }]}>
@@ -35,13 +33,7 @@ export function Pet({ mood, score, size, reaction, isAnimated = true }: PetProps
         <LayerView layer={PET_LAYER} frame={PET_FRAME} pose={pose} />
         {markLayer && <LayerView key={mood} layer={markLayer} frame={PET_FRAME} />}
       </TempoContext>
-      {particleReaction && (
-        <ReactionParticles
-          key={particleReaction.id}
-          reaction={particleReaction}
-          isActive={isActive}
-        />
-      )}
+      {reaction && <ReactionParticles key={reaction.id} reaction={reaction} isActive={isActive} />}
     </View>
   );
 }

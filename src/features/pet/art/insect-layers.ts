@@ -16,11 +16,17 @@ export const BUTTERFLY_LAYER: Layer = {
       pivot: [62, 158],
       loop: 'flap',
       drawing: {
-        box: [50, 147, 24, 22],
+        box: [46, 144, 32, 28],
         shapes: [
-          { d: 'M62 158C50 142 47 160 62 159C77 160 74 142 62 158Z', fill: COLORS.upperWing },
-          { d: 'M62 159C51 160 57 173 62 160C67 173 73 160 62 159Z', fill: COLORS.lowerWing },
-          { d: 'M62 155v8', stroke: COLORS.body, strokeWidth: 1.6 },
+          {
+            d: 'M62 157C57 146 48 146 49 153C50 159 56 160 62 160C68 160 74 159 75 153C76 146 67 146 62 157Z',
+            fill: COLORS.upperWing,
+          },
+          {
+            d: 'M62 160C54 159 51 164 54 167C57 170 61 166 62 161C63 166 67 170 70 167C73 164 70 159 62 160Z',
+            fill: COLORS.lowerWing,
+          },
+          { d: 'M62 154v10', stroke: COLORS.body, strokeWidth: 1.6 },
         ],
       },
     },

@@ -77,7 +77,7 @@ export const SCENE_PALETTES: Record<DayPeriod, ScenePalette> = {
     wood: '#8F6B48',
   },
   dusk: {
-    sky: ['#7C79B3', '#D99AA8', '#FCC994'],
+    sky: ['#6F6DA8', '#C487A8', '#F3AB9C'],
     sun: '#FFE2A0',
     cloud: '#F7C9BE',
     hills: ['#A695AD', '#7FA68A', '#6B9A7A'],
