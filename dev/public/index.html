@@ -50,6 +50,11 @@
           margin-left: -31px !important;
         }
       }
+      /* A covered screen keeps its layout, as on iOS. With no size, FlashList mounts every row. */
+      div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* react-native-safe-area-context reads its insets from the padding of this element. */
       body > div[style*='safe-area-inset'] {
         padding: 59px 0 34px !important;
