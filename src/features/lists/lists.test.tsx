@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import type { AppData } from '@/core/domain/app-data';
 import { createInbox } from '@/core/domain/task-list';
 import { buildData, buildTask } from '@test/builders';
+import { press } from '@test/press';
 import { advanceTimers, readSavedData, renderApp } from '@test/render-app';
 
 function buildLists(names: string[]) {
@@ -25,11 +26,6 @@ function openLists(overrides: Partial<AppData> = {}) {
   ];
   const data = buildData({ lists: buildLists(['Work']), tasks, ...overrides });
   return renderApp({ data, url: '/lists' });
-}
-
-async function press(name: string, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(0);
 }
 
 async function typeName(name: string) {

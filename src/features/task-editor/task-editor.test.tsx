@@ -4,6 +4,7 @@ import type { Task } from '@/core/domain/task';
 import { createInbox } from '@/core/domain/task-list';
 import type { FakeServices } from '@dev/fake-services';
 import { buildData, buildTask } from '@test/builders';
+import { press } from '@test/press';
 import { advanceTimers, readSavedData, renderApp } from '@test/render-app';
 import { createTestServices } from '@test/test-store';
 
@@ -24,19 +25,14 @@ async function openTaskBeforePermissionPrompt(promptResult: 'granted' | 'denied'
   return renderApp({ services, url: '/task/task' });
 }
 
-async function press(role: string, name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(0);
-}
-
 async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTimers(0);
 }
 
 async function chooseRepeat(name: string) {
-  await press('button', 'Repeat');
-  await press('radio', name);
+  await press('Repeat');
+  await press(name, 'radio');
 }
 
 async function switchReminderOn() {
@@ -56,17 +52,17 @@ describe('a new task', () => {
     const services = await openNewTask();
     await typeText('Title', ' Send the report ');
     await typeText('Notes', 'With the chart');
-    await press('radio', 'Tomorrow');
-    await press('button', 'Time');
-    await press('button', 'Done');
+    await press('Tomorrow', 'radio');
+    await press('Time');
+    await press('Done');
     await chooseRepeat('Weekly');
-    await press('checkbox', 'Friday');
+    await press('Friday', 'checkbox');
     await switchReminderOn();
-    await press('button', 'List');
-    await press('radio', 'Work');
-    await press('radio', 'High');
-    await press('radio', 'Large');
-    await press('button', 'Save');
+    await press('List');
+    await press('Work', 'radio');
+    await press('High', 'radio');
+    await press('Large', 'radio');
+    await press('Save');
 
     expect((await readSavedData(services)).tasks).toMatchObject([
       {
@@ -95,14 +91,14 @@ describe('a new task', () => {
     const services = await openNewTask();
     await typeText('Title', 'Call Grandma');
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await press('button', 'Save');
+    await press('Save');
     expect((await readSavedData(services)).tasks).toHaveLength(1);
   });
 
   it('stays in the editor when the save is refused', async () => {
     await openNewTask({ membership: { status: 'lapsed', expiresAt: 0 } });
     await typeText('Title', 'Call Grandma');
-    await press('button', 'Save');
+    await press('Save');
     expect(screen.getByLabelText('Title', { includeHiddenElements: true })).toHaveDisplayValue(
       'Call Grandma',
     );
@@ -124,7 +120,7 @@ describe('limits', () => {
   ])('%s keeps invalid text beside its message (%#)', async (label, text, message) => {
     await openTask({ dueDate: '2027-01-11', repeatRule: { kind: 'everyN', interval: 3 } });
     await typeText(label, text);
-    await press('button', 'Save');
+    await press('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(message);
     expect(screen.getByLabelText(label)).toHaveProp('value', text);
   });
@@ -145,7 +141,7 @@ describe('a repeating task', () => {
   it('keeps its stored due date when only the title changes', async () => {
     const services = await openTask(EVERY_THIRD_DAY);
     await typeText('Title', 'Water the fern');
-    await press('button', 'Save');
+    await press('Save');
     expect((await readSavedData(services)).tasks).toMatchObject([
       { title: 'Water the fern', dueDate: '2027-01-04' },
     ]);
@@ -160,7 +156,7 @@ describe('a repeating task', () => {
     });
     await pressDoneOnReminder(services);
     await typeText('Title', 'Water the fern');
-    await press('button', 'Save');
+    await press('Save');
     expect((await readSavedData(services)).tasks).toMatchObject([
       { title: 'Water the fern', dueDate: '2027-01-14' },
     ]);
@@ -168,8 +164,8 @@ describe('a repeating task', () => {
 
   it('loses its time and repeat with its date', async () => {
     const services = await openTask({ ...EVERY_THIRD_DAY, dueTime: '17:00' });
-    await press('button', 'Clear date');
-    await press('button', 'Save');
+    await press('Clear date');
+    await press('Save');
     const [{ dueDate, dueTime, repeatRule }] = (await readSavedData(services)).tasks;
     expect([dueDate, dueTime, repeatRule]).toEqual([undefined, undefined, undefined]);
   });
@@ -202,23 +198,23 @@ describe('the reminder', () => {
 describe('leaving', () => {
   it('does not ask when nothing changed', async () => {
     await openTask();
-    await press('button', 'Cancel');
+    await press('Cancel');
     expect(screen).toHavePathname('/');
   });
 
   it('keeps the typed text after "Keep editing"', async () => {
     await openTask();
     await typeText('Title', 'Water the fern');
-    await press('button', 'Cancel');
-    await press('button', 'Keep editing');
+    await press('Cancel');
+    await press('Keep editing');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Water the fern');
   });
 
   it('saves nothing after "Discard changes"', async () => {
     const services = await openTask();
     await typeText('Title', 'Water the fern');
-    await press('button', 'Cancel');
-    await press('button', 'Discard changes');
+    await press('Cancel');
+    await press('Discard changes');
     expect(screen).toHavePathname('/');
     expect((await readSavedData(services)).tasks).toMatchObject([{ title: 'Water the plants' }]);
   });
@@ -236,16 +232,16 @@ describe('leaving', () => {
 describe('deleting', () => {
   it('keeps the task when the confirmation is declined', async () => {
     const services = await openTask();
-    await press('button', 'Delete task');
-    await press('button', 'Keep task');
+    await press('Delete task');
+    await press('Keep task');
     expect((await readSavedData(services)).tasks).toMatchObject([{ status: 'open' }]);
   });
 
   it('deletes the task and leaves after the confirmation, even with changes', async () => {
     const services = await openTask();
     await typeText('Title', 'Water the fern');
-    await press('button', 'Delete task');
-    await press('button', 'Delete');
+    await press('Delete task');
+    await press('Delete');
     expect(screen).toHavePathname('/');
     expect((await readSavedData(services)).tasks).toMatchObject([{ status: 'deleted' }]);
   });
@@ -259,7 +255,7 @@ describe('a missing route', () => {
 
   it('leads from an unknown URL to Home', async () => {
     await openNewTask({}, '/unknown');
-    await press('button', 'Go back');
+    await press('Go back');
     expect(screen).toHavePathname('/');
   });
 });
