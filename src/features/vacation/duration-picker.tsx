@@ -78,5 +78,6 @@ export function DurationPicker({ endsOn, onChange }: DurationPickerProps): React
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  cell: { flexGrow: 1, minWidth: 108 },
+  // The minimum fits the longest label, so the columns are equal at the default text size.
+  cell: { flexGrow: 1, minWidth: 126 },
 });

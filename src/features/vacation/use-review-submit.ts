@@ -36,9 +36,9 @@ export function useReviewSubmit(): ReviewSubmit {
       const message = describeReviewAnswer(answer);
       showToast({ message, action: { label: 'Undo', onPress: undoAnswer } });
     }
-    // A timer set in an animation frame fires after that frame is drawn.
+    // The first callback runs before the toast's frame is drawn, and the second after it.
     requestAnimationFrame(() =>
-      setTimeout(() => {
+      requestAnimationFrame(() => {
         previousDueDatesRef.current = answerReview(store, answer);
       }),
     );
