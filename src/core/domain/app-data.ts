@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
 import { completionSchema } from './completion';
 import { EMPTY_FEEDBACK_DRAFT, feedbackDraftSchema } from './feedback-draft';
+import { journalEntrySchema } from './journal-entry';
+import { weeklyLetterSchema } from './letters/letter';
 import { membershipSchema } from './membership';
 import type { Moment } from './moment';
 import { NEUTRAL_SCORE } from './mood';
@@ -23,6 +25,8 @@ export const appDataSchema = z.object({
   completions: z.array(completionSchema),
   pet: petStateSchema,
   petInteractions: z.array(petInteractionSchema),
+  journalEntries: z.array(journalEntrySchema),
+  letters: z.array(weeklyLetterSchema),
   vacation: vacationSchema,
   settings: settingsSchema,
   membership: membershipSchema,
@@ -48,6 +52,8 @@ export function createInitialData({ now, today }: Moment): AppData {
       nextPenaltyDate: getNextPenaltyDate(today),
     },
     petInteractions: [],
+    journalEntries: [],
+    letters: [],
     vacation: { active: false, pastPeriods: [] },
     settings: DEFAULT_SETTINGS,
     membership: { status: 'none' },
