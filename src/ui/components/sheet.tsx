@@ -5,9 +5,17 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { createStyles, radius, spacing } from '../theme';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -38,32 +46,61 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+interface SheetContentProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
+  presence: StoreApi<{ isOpen: boolean }>;
+}
+
+/** The portal keeps this on screen during the closing animation, when it must ignore a second tap. */
+function SheetContent({ title, onClose, presence, children }: SheetContentProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isOpen } = useStore(presence);
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.content,
+        !isOpen && styles.closing,
+        { paddingBottom: insets.bottom + spacing.md },
+      ]}
+    >
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon={X} label="Close" onPress={onClose} />
+      </View>
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  );
+}
+
 /**
  * A draggable sheet that is open while it is mounted. Its content renders in a portal outside the
  * navigator, so it must use `router` and not navigation hooks. The portal renders new props one
  * effect late, so a controlled input must hold its state inside the content.
  */
 export function Sheet({
-  title,
-  onClose,
   onOpen,
   isContentDraggable = true,
-  children,
+  ...contentProps
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
-  const isMountedRef = useRef(false);
   const hasOpenedRef = useRef(false);
+  const [presence] = useState(() => createStore(() => ({ isOpen: true })));
 
   useEffect(() => {
-    isMountedRef.current = true;
+    presence.setState({ isOpen: true });
     Keyboard.dismiss();
     sheetRef.current?.present();
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+    return () => presence.setState({ isOpen: false });
+  }, [presence]);
 
   function handleIndexChange(index: number): void {
     if (index < 0 || hasOpenedRef.current) return;
@@ -76,7 +113,7 @@ export function Sheet({
       ref={sheetRef}
       onChange={handleIndexChange}
       // The library also reports the closing animation that follows an unmount.
-      onDismiss={() => isMountedRef.current && onClose()}
+      onDismiss={() => presence.getState().isOpen && contentProps.onClose()}
       // An accessible container would hide its controls from VoiceOver.
       accessible={false}
       accessibilityRole="none"
@@ -89,21 +126,7 @@ export function Sheet({
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label="Close" onPress={onClose} />
-          </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
+        <SheetContent {...contentProps} presence={presence} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -114,6 +137,7 @@ const useStyles = createStyles(({ colors }) => ({
   background: { backgroundColor: colors.background, borderRadius: radius.sheet },
   handle: { width: 36, backgroundColor: colors.controlBorder, opacity: 0.5 },
   content: { paddingHorizontal: spacing.screen, gap: spacing.md },
+  closing: { pointerEvents: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 }));
