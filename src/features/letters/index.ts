@@ -1,0 +1,2 @@
+export { LettersButton } from './letters-button';
+export { LettersRow } from './letters-row';
