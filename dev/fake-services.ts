@@ -9,6 +9,7 @@ import { createFakeMail, type FakeMail } from './mail.fake';
 import { createFakeNotifications, type FakeNotifications } from './notifications.fake';
 import { createFakeSystemSettings, type FakeSystemSettings } from './system-settings.fake';
 import { createFakeStorage, createMemoryStorage, type FakeStorage } from './storage.fake';
+import { createFakeWidgetStore, type FakeWidgetStore } from './widget-store.fake';
 
 export interface FakeServices extends Services {
   clock: FakeClock;
@@ -17,6 +18,7 @@ export interface FakeServices extends Services {
   notifications: FakeNotifications;
   mail: FakeMail;
   systemSettings: FakeSystemSettings;
+  widgetStore: FakeWidgetStore;
   DateTimePicker: FakeDateTimePicker;
 }
 
@@ -33,6 +35,7 @@ export function createFakeServices(
     notifications: createFakeNotifications(clock),
     mail: createFakeMail(),
     systemSettings: createFakeSystemSettings(),
+    widgetStore: createFakeWidgetStore(),
     DateTimePicker: createFakeDateTimePicker(),
     createId: () => `id-${++idCount}`,
   };
@@ -45,5 +48,6 @@ export function getFakeStates(services: FakeServices): Record<string, StoreApi<o
     storage: services.storage.state,
     notifications: services.notifications.state,
     mail: services.mail.state,
+    widgetStore: services.widgetStore.state,
   };
 }

@@ -17,6 +17,7 @@ import { storageProblemSchema } from './storage-problem';
 import { taskSchema } from './task';
 import { createInbox, taskListSchema } from './task-list';
 import { vacationSchema } from './vacation';
+import { EMPTY_WIDGET_STATE, widgetStateSchema } from './widget/widget-state';
 
 /** Each property is one stored collection: an array of records with an `id`, or a single object. */
 export const appDataSchema = z.object({
@@ -32,6 +33,7 @@ export const appDataSchema = z.object({
   membership: membershipSchema,
   feedbackDraft: feedbackDraftSchema,
   notificationState: notificationStateSchema,
+  widgetState: widgetStateSchema,
   storageProblems: z.array(storageProblemSchema),
 });
 export type AppData = z.infer<typeof appDataSchema>;
@@ -59,6 +61,7 @@ export function createInitialData({ now, today }: Moment): AppData {
     membership: { status: 'none' },
     feedbackDraft: EMPTY_FEEDBACK_DRAFT,
     notificationState: EMPTY_NOTIFICATION_STATE,
+    widgetState: EMPTY_WIDGET_STATE,
     storageProblems: [],
   };
 }

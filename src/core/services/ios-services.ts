@@ -8,16 +8,19 @@ import { iosMailService } from './mail/ios-mail-service';
 import { createIosNotificationService } from './notifications/ios-notification-service';
 import type { Services } from './services';
 import { iosSystemSettings } from './system-settings/ios-system-settings';
+import { createIosWidgetStore } from './widget-store/ios-widget-store';
 
 export function createIosServices(): Services {
+  const buildConfig = readIosBuildConfig();
   return {
-    buildConfig: readIosBuildConfig(),
+    buildConfig,
     clock: iosClock,
     lifecycle: iosLifecycle,
     storage: iosKeyValueStorage,
     notifications: createIosNotificationService(),
     mail: iosMailService,
     systemSettings: iosSystemSettings,
+    widgetStore: createIosWidgetStore(buildConfig.appGroupId),
     DateTimePicker: IosDateTimePicker,
     createId: randomUUID,
   };

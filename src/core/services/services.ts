@@ -6,6 +6,7 @@ import type { Lifecycle } from './lifecycle/lifecycle';
 import type { MailService } from './mail/mail-service';
 import type { NotificationService } from './notifications/notification-service';
 import type { SystemSettings } from './system-settings/system-settings';
+import type { WidgetStore } from './widget-store/widget-store';
 
 /** Everything that differs between the phone and development. An entry point supplies it. */
 export interface Services {
@@ -16,6 +17,7 @@ export interface Services {
   notifications: NotificationService;
   mail: MailService;
   systemSettings: SystemSettings;
+  widgetStore: WidgetStore;
   DateTimePicker: DateTimePicker;
   createId(): string;
 }
