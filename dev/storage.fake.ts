@@ -13,6 +13,8 @@ interface FakeStorageState {
 
 export interface FakeStorage extends KeyValueStorage {
   state: StoreApi<FakeStorageState>;
+  /** Counts one write against `remainingWriteCount`, and throws if none remains. */
+  countWrite(key: string): void;
 }
 
 export function createMemoryStorage(): KeyValueStorage {
@@ -42,6 +44,7 @@ export function createFakeStorage(backingStorage: KeyValueStorage): FakeStorage 
 
   return {
     state,
+    countWrite,
     async getItem(key) {
       if (state.getState().unreadableKeys.includes(key))
         throw new Error(`failed to read key ${key}`);
