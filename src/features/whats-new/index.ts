@@ -1,0 +1,1 @@
+export { WhatsNewCard } from './whats-new-card';
