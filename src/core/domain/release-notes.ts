@@ -8,8 +8,10 @@ const MAX_CHANGE_COUNT = 4;
 
 /** Negative when `first` is the older version. */
 function compareVersions(first: string, second: string): number {
-  const secondParts = second.split('.').map(Number);
-  const differences = first.split('.').map((part, index) => Number(part) - secondParts[index]);
+  const secondParts = second.split('.');
+  const differences = first
+    .split('.')
+    .map((part, index) => Number(part) - Number(secondParts[index]));
   return differences.find((difference) => difference !== 0) ?? 0;
 }
 

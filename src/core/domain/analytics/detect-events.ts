@@ -11,10 +11,10 @@ function getAddedRecord<T>(previous: T[], current: T[]): T | undefined {
 /** Whether `predicate` became true of a record that kept its index. */
 function hasNewMatch<T>(previous: T[], current: T[], predicate: (record: T) => boolean): boolean {
   if (current === previous || current.length !== previous.length) return false;
-  return current.some(
-    (record, index) =>
-      record !== previous[index] && predicate(record) && !predicate(previous[index]),
-  );
+  return current.some((record, index) => {
+    const previousRecord = previous[index];
+    return previousRecord !== undefined && predicate(record) && !predicate(previousRecord);
+  });
 }
 
 const EVENT_DETECTORS: Record<AnalyticsEvent, EventDetector> = {
