@@ -29,6 +29,9 @@ export default function RootLayout(): ReactElement {
               <Stack.Screen name="lists" />
               <Stack.Screen name="vacation" />
               <Stack.Screen name="feedback" />
+              <Stack.Screen name="privacy" />
+              <Stack.Screen name="export" />
+              <Stack.Screen name="delete-data" />
             </Stack.Protected>
             <Stack.Protected guard={!isSetUp}>
               <Stack.Screen name="welcome" options={{ animation: 'fade' }} />

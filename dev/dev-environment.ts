@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { StoreApi } from 'zustand';
 import { iosLifecycle } from '@/core/services/lifecycle/ios-lifecycle';
 import { readMoment } from '@/core/store/app-store';
+import { clearBrowserFiles, persistBrowserFiles } from './browser-files';
 import { createFakeServices, getFakeStates, type FakeServices } from './fake-services';
 import { isScenarioName, SCENARIOS, type Scenario, type ScenarioName } from './scenarios/scenarios';
 import { seedData } from './seed-data';
@@ -41,13 +42,14 @@ async function persistFakeState(name: string, state: StoreApi<object>): Promise<
 /** Creates the fakes. With a `scenarioName`, it first replaces all stored data. */
 export async function startDevEnvironment(scenarioName?: ScenarioName): Promise<DevEnvironment> {
   const scenario: Scenario | undefined = scenarioName && SCENARIOS[scenarioName];
-  if (scenario) await AsyncStorage.clear();
+  if (scenario) await Promise.all([AsyncStorage.clear(), clearBrowserFiles()]);
   const backingStorage = scenario?.isInMemory ? createMemoryStorage() : AsyncStorage;
   const services = { ...createFakeServices(backingStorage), createId: randomUUID };
   const fakeStates = scenario?.isInMemory ? [] : Object.entries(getFakeStates(services));
   const stopFunctions = await Promise.all(
     fakeStates.map(([name, state]) => persistFakeState(name, state)),
   );
+  if (!scenario?.isInMemory) stopFunctions.push(await persistBrowserFiles(services.files));
   stopFunctions.push(iosLifecycle.subscribe(services.lifecycle.emit));
 
   performance.mark('dev-scenario-start');

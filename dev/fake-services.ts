@@ -1,17 +1,22 @@
 import type { StoreApi } from 'zustand';
 import type { KeyValueStorage } from '@/core/services/key-value-storage/key-value-storage';
 import type { Services } from '@/core/services/services';
+import { createFakeAnalytics, type FakeAnalytics } from './analytics.fake';
 import { fakeBuildConfig } from './build-config.fake';
 import { createFakeClock, type FakeClock } from './clock.fake';
 import { createFakeDateTimePicker, type FakeDateTimePicker } from './date-time-picker.fake';
+import { createFakeDocumentPicker, type FakeDocumentPicker } from './document-picker.fake';
+import { createFakeFiles, type FakeFiles } from './files.fake';
 import { createFakeLifecycle, type FakeLifecycle } from './lifecycle.fake';
 import { createFakeMail, type FakeMail } from './mail.fake';
 import { createFakeNotifications, type FakeNotifications } from './notifications.fake';
+import { createFakeSharing, type FakeSharing } from './sharing.fake';
 import { createFakeSystemSettings, type FakeSystemSettings } from './system-settings.fake';
 import { createFakeStorage, createMemoryStorage, type FakeStorage } from './storage.fake';
 import { createFakeWidgetStore, type FakeWidgetStore } from './widget-store.fake';
 
 export interface FakeServices extends Services {
+  analytics: FakeAnalytics;
   clock: FakeClock;
   lifecycle: FakeLifecycle;
   storage: FakeStorage;
@@ -19,6 +24,9 @@ export interface FakeServices extends Services {
   mail: FakeMail;
   systemSettings: FakeSystemSettings;
   widgetStore: FakeWidgetStore;
+  files: FakeFiles;
+  sharing: FakeSharing;
+  documentPicker: FakeDocumentPicker;
   DateTimePicker: FakeDateTimePicker;
 }
 
@@ -27,15 +35,22 @@ export function createFakeServices(
 ): FakeServices {
   let idCount = 0;
   const clock = createFakeClock();
+  const storage = createFakeStorage(backingStorage);
+  const files = createFakeFiles(storage);
+  const sharing = createFakeSharing(files);
   return {
     buildConfig: fakeBuildConfig,
+    analytics: createFakeAnalytics(),
     clock,
     lifecycle: createFakeLifecycle(),
-    storage: createFakeStorage(backingStorage),
+    storage,
     notifications: createFakeNotifications(clock),
     mail: createFakeMail(),
     systemSettings: createFakeSystemSettings(),
     widgetStore: createFakeWidgetStore(),
+    files,
+    sharing,
+    documentPicker: createFakeDocumentPicker(files, sharing),
     DateTimePicker: createFakeDateTimePicker(),
     createId: () => `id-${++idCount}`,
   };
@@ -44,6 +59,7 @@ export function createFakeServices(
 /** The JSON states that the dev entry point keeps across reloads. */
 export function getFakeStates(services: FakeServices): Record<string, StoreApi<object>> {
   return {
+    analytics: services.analytics.state,
     clock: services.clock.state,
     storage: services.storage.state,
     notifications: services.notifications.state,

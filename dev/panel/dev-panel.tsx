@@ -5,6 +5,7 @@ import { Button } from '@/ui/components/button';
 import { Chip } from '@/ui/components/chip';
 import { createStyles, radius, spacing } from '@/ui/theme';
 import { isScenarioName, SCENARIOS, type ScenarioName } from '../scenarios/scenarios';
+import { AnalyticsSection } from './analytics-section';
 import { ClockSection } from './clock-section';
 import { MailSection } from './mail-section';
 import { NotificationsSection } from './notifications-section';
@@ -57,6 +58,7 @@ export function DevPanel({ services, onLoadScenario }: DevPanelProps): ReactElem
         <StorageSection services={services} />
         <NotificationsSection services={services} />
         <MailSection services={services} />
+        <AnalyticsSection services={services} />
         <PickerSection services={services} />
       </ScrollView>
     </View>

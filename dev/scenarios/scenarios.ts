@@ -45,6 +45,20 @@ function createManyListsData(moment: Moment): AppData {
   return data;
 }
 
+function createUpdatedData(moment: Moment): AppData {
+  const data = createTypicalData(moment);
+  return { ...data, settings: { ...data.settings, lastSeenVersion: '0.9.0' } };
+}
+
+/** The latest five Completions, which is too few for Insights. */
+function createFewCompletionsData(moment: Moment): AppData {
+  const data = createTypicalData(moment);
+  const completions = data.completions.slice(-5);
+  const taskIds = new Set(completions.map(({ taskId }) => taskId));
+  const tasks = data.tasks.filter(({ id, status }) => status === 'open' || taskIds.has(id));
+  return { ...data, tasks, completions };
+}
+
 export const SCENARIOS = {
   'first-launch': {},
   empty: { createData: createMemberData },
@@ -55,6 +69,8 @@ export const SCENARIOS = {
     createData: createMemberData,
     configureFakes: ({ mail }) => mail.state.setState({ hasAccount: false }),
   },
+  'few-completions': { createData: createFewCompletionsData },
+  'after-update': { createData: createUpdatedData },
   'many-lists': { createData: createManyListsData },
   'many-due-today': { createData: createManyDueTodayData },
   'large-dataset': { createData: createLargeData, isInMemory: true },

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { eventCountsSchema } from './analytics/event-counts';
 import { completionSchema } from './completion';
 import { EMPTY_FEEDBACK_DRAFT, feedbackDraftSchema } from './feedback-draft';
 import { journalEntrySchema } from './journal-entry';
@@ -34,6 +35,7 @@ export const appDataSchema = z.object({
   feedbackDraft: feedbackDraftSchema,
   notificationState: notificationStateSchema,
   widgetState: widgetStateSchema,
+  analyticsCounts: eventCountsSchema,
   storageProblems: z.array(storageProblemSchema),
 });
 export type AppData = z.infer<typeof appDataSchema>;
@@ -62,6 +64,7 @@ export function createInitialData({ now, today }: Moment): AppData {
     feedbackDraft: EMPTY_FEEDBACK_DRAFT,
     notificationState: EMPTY_NOTIFICATION_STATE,
     widgetState: EMPTY_WIDGET_STATE,
+    analyticsCounts: {},
     storageProblems: [],
   };
 }

@@ -1,12 +1,16 @@
 import { randomUUID } from 'expo-crypto';
+import { httpAnalytics } from './analytics/http-analytics';
 import { readIosBuildConfig } from './build-config/ios-build-config';
 import { iosClock } from './clock/ios-clock';
 import { IosDateTimePicker } from './date-time-picker/ios-date-time-picker';
+import { iosDocumentPicker } from './document-picker/ios-document-picker';
+import { iosFileService } from './files/ios-file-service';
 import { iosKeyValueStorage } from './key-value-storage/ios-key-value-storage';
 import { iosLifecycle } from './lifecycle/ios-lifecycle';
 import { iosMailService } from './mail/ios-mail-service';
 import { createIosNotificationService } from './notifications/ios-notification-service';
 import type { Services } from './services';
+import { iosSharingService } from './sharing/ios-sharing-service';
 import { iosSystemSettings } from './system-settings/ios-system-settings';
 import { createIosWidgetStore } from './widget-store/ios-widget-store';
 
@@ -14,6 +18,8 @@ export function createIosServices(): Services {
   const buildConfig = readIosBuildConfig();
   return {
     buildConfig,
+    buildConfig: readIosBuildConfig(),
+    analytics: httpAnalytics,
     clock: iosClock,
     lifecycle: iosLifecycle,
     storage: iosKeyValueStorage,
@@ -21,6 +27,9 @@ export function createIosServices(): Services {
     mail: iosMailService,
     systemSettings: iosSystemSettings,
     widgetStore: createIosWidgetStore(buildConfig.appGroupId),
+    files: iosFileService,
+    sharing: iosSharingService,
+    documentPicker: iosDocumentPicker,
     DateTimePicker: IosDateTimePicker,
     createId: randomUUID,
   };

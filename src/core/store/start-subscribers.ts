@@ -1,3 +1,4 @@
+import { startAnalyticsSync } from './analytics-sync';
 import type { AppStore } from './app-store';
 import { startNotificationSync } from './notification-sync';
 import { startPersistence } from './persistence';
@@ -6,6 +7,7 @@ import { startTimeSync } from './time-sync';
 /** Starts everything that runs for the lifetime of `store`. Returns the function that stops it. */
 export function startSubscribers(store: AppStore): () => void {
   const stopFunctions = [
+    startAnalyticsSync(store),
     startTimeSync(store),
     startPersistence(store),
     startNotificationSync(store),

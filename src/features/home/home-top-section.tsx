@@ -5,6 +5,7 @@ import { useAppState } from '@/core/store/store-context';
 import { StorageNotice } from '@/features/backup';
 import { PetCard } from '@/features/pet';
 import { AwayCard } from '@/features/vacation';
+import { WhatsNewCard } from '@/features/whats-new';
 import { spacing } from '@/ui/theme';
 import { HomeHeader } from './home-header';
 
@@ -23,6 +24,7 @@ export const HomeTopSection = memo(function HomeTopSection({
     <View onLayout={onLayout} style={styles.section}>
       <HomeHeader />
       <StorageNotice />
+      <WhatsNewCard />
       {isAway ? <AwayCard isVisible={isVisible} /> : <PetCard isVisible={isVisible} />}
     </View>
   );

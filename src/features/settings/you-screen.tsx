@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { DataGroup } from '@/features/backup';
 import { NotificationSettings } from '@/features/notifications';
+import { PrivacyGroup } from '@/features/privacy';
 import { PageHeader } from '@/ui/components/page-header';
 import { Screen } from '@/ui/components/screen';
 import { ScrollContent } from '@/ui/components/scroll-content';
@@ -15,6 +17,8 @@ export function YouScreen(): ReactElement {
         <PetProfileCard />
         <VacationGroup />
         <NotificationSettings />
+        <PrivacyGroup />
+        <DataGroup />
         <AboutGroup />
       </ScrollContent>
     </Screen>

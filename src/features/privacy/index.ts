@@ -1,0 +1,2 @@
+export { PrivacyGroup } from './privacy-group';
+export { PrivacyScreen } from './privacy-screen';
