@@ -1,0 +1,1 @@
+export { RemindersImportScreen as default } from '@/features/reminders-import';

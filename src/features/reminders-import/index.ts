@@ -1,0 +1,2 @@
+export { RemindersImportRow } from './reminders-import-row';
+export { RemindersImportScreen } from './reminders-import-screen';
