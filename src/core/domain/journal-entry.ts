@@ -18,3 +18,12 @@ export const journalEntrySchema = z.object({
   updatedAt: timestampSchema,
 });
 export type JournalEntry = z.infer<typeof journalEntrySchema>;
+
+/** A file in the photo directory that no entry refers to. Only files listed this way are deleted. */
+export const unusedPhotoSchema = z.object({
+  /** The file name. */
+  id: photoFileNameSchema,
+  /** Absent while an open editor holds the photo as a draft. */
+  removableAt: z.optional(timestampSchema),
+});
+export type UnusedPhoto = z.infer<typeof unusedPhotoSchema>;
