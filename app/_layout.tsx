@@ -29,6 +29,7 @@ export default function RootLayout(): ReactElement {
               <Stack.Screen name="lists" />
               <Stack.Screen name="vacation" />
               <Stack.Screen name="feedback" />
+              <Stack.Screen name="reminders-import" />
               <Stack.Screen name="privacy" />
               <Stack.Screen name="export" />
               <Stack.Screen name="delete-data" />

@@ -11,6 +11,7 @@ import { createFakeLifecycle, type FakeLifecycle } from './lifecycle.fake';
 import { createFakeMail, type FakeMail } from './mail.fake';
 import { createFakeNotifications, type FakeNotifications } from './notifications.fake';
 import { createFakeSharing, type FakeSharing } from './sharing.fake';
+import { createFakeReminders, type FakeReminders } from './reminders.fake';
 import { createFakeSystemSettings, type FakeSystemSettings } from './system-settings.fake';
 import { createFakeStorage, createMemoryStorage, type FakeStorage } from './storage.fake';
 import { createFakeWidgetStore, type FakeWidgetStore } from './widget-store.fake';
@@ -22,6 +23,7 @@ export interface FakeServices extends Services {
   storage: FakeStorage;
   notifications: FakeNotifications;
   mail: FakeMail;
+  reminders: FakeReminders;
   systemSettings: FakeSystemSettings;
   widgetStore: FakeWidgetStore;
   files: FakeFiles;
@@ -46,6 +48,7 @@ export function createFakeServices(
     storage,
     notifications: createFakeNotifications(clock),
     mail: createFakeMail(),
+    reminders: createFakeReminders(clock),
     systemSettings: createFakeSystemSettings(),
     widgetStore: createFakeWidgetStore(),
     files,
@@ -64,6 +67,7 @@ export function getFakeStates(services: FakeServices): Record<string, StoreApi<o
     storage: services.storage.state,
     notifications: services.notifications.state,
     mail: services.mail.state,
+    reminders: services.reminders.state,
     widgetStore: services.widgetStore.state,
   };
 }

@@ -12,6 +12,7 @@ import { NotificationsSection } from './notifications-section';
 import { PanelSection, type SectionProps } from './panel-section';
 import { PetSection } from './pet-section';
 import { PickerSection } from './picker-section';
+import { RemindersSection } from './reminders-section';
 import { StorageSection } from './storage-section';
 
 interface DevPanelProps extends SectionProps {
@@ -59,6 +60,7 @@ export function DevPanel({ services, onLoadScenario }: DevPanelProps): ReactElem
         <NotificationsSection services={services} />
         <MailSection services={services} />
         <AnalyticsSection services={services} />
+        <RemindersSection services={services} />
         <PickerSection services={services} />
       </ScrollView>
     </View>

@@ -9,6 +9,7 @@ import { iosKeyValueStorage } from './key-value-storage/ios-key-value-storage';
 import { iosLifecycle } from './lifecycle/ios-lifecycle';
 import { iosMailService } from './mail/ios-mail-service';
 import { createIosNotificationService } from './notifications/ios-notification-service';
+import { iosRemindersService } from './reminders/ios-reminders-service';
 import type { Services } from './services';
 import { iosSharingService } from './sharing/ios-sharing-service';
 import { iosSystemSettings } from './system-settings/ios-system-settings';
@@ -18,13 +19,13 @@ export function createIosServices(): Services {
   const buildConfig = readIosBuildConfig();
   return {
     buildConfig,
-    buildConfig: readIosBuildConfig(),
     analytics: httpAnalytics,
     clock: iosClock,
     lifecycle: iosLifecycle,
     storage: iosKeyValueStorage,
     notifications: createIosNotificationService(),
     mail: iosMailService,
+    reminders: iosRemindersService,
     systemSettings: iosSystemSettings,
     widgetStore: createIosWidgetStore(buildConfig.appGroupId),
     files: iosFileService,

@@ -9,6 +9,7 @@ import type { Lifecycle } from './lifecycle/lifecycle';
 import type { MailService } from './mail/mail-service';
 import type { NotificationService } from './notifications/notification-service';
 import type { SharingService } from './sharing/sharing-service';
+import type { RemindersService } from './reminders/reminders-service';
 import type { SystemSettings } from './system-settings/system-settings';
 import type { WidgetStore } from './widget-store/widget-store';
 
@@ -21,6 +22,7 @@ export interface Services {
   storage: KeyValueStorage;
   notifications: NotificationService;
   mail: MailService;
+  reminders: RemindersService;
   systemSettings: SystemSettings;
   widgetStore: WidgetStore;
   files: FileService;

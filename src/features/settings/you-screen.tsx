@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { DataGroup } from '@/features/backup';
 import { NotificationSettings } from '@/features/notifications';
 import { PrivacyGroup } from '@/features/privacy';
+import { RemindersImportRow } from '@/features/reminders-import';
 import { PageHeader } from '@/ui/components/page-header';
+import { RowGroup } from '@/ui/components/row-group';
 import { Screen } from '@/ui/components/screen';
 import { ScrollContent } from '@/ui/components/scroll-content';
 import { AboutGroup } from './about-group';
@@ -18,6 +20,9 @@ export function YouScreen(): ReactElement {
         <VacationGroup />
         <NotificationSettings />
         <PrivacyGroup />
+        <RowGroup title="Import">
+          <RemindersImportRow />
+        </RowGroup>
         <DataGroup />
         <AboutGroup />
       </ScrollContent>
