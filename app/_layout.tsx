@@ -26,6 +26,12 @@ export default function RootLayout(): ReactElement {
               <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
               <Stack.Screen name="task/new" options={MODAL} />
               <Stack.Screen name="task/[id]" options={MODAL} />
+              <Stack.Screen name="entry/new" options={MODAL} />
+              <Stack.Screen name="entry/[id]" options={MODAL} />
+              <Stack.Screen
+                name="photo"
+                options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+              />
               <Stack.Screen name="lists" />
               <Stack.Screen name="vacation" />
               <Stack.Screen name="feedback" />

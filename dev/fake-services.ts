@@ -10,6 +10,7 @@ import { createFakeFiles, type FakeFiles } from './files.fake';
 import { createFakeLifecycle, type FakeLifecycle } from './lifecycle.fake';
 import { createFakeMail, type FakeMail } from './mail.fake';
 import { createFakeNotifications, type FakeNotifications } from './notifications.fake';
+import { createFakePhotoPicker, type FakePhotoPicker } from './photo-picker.fake';
 import { createFakeSharing, type FakeSharing } from './sharing.fake';
 import { createFakeReminders, type FakeReminders } from './reminders.fake';
 import { createFakeSystemSettings, type FakeSystemSettings } from './system-settings.fake';
@@ -27,6 +28,7 @@ export interface FakeServices extends Services {
   systemSettings: FakeSystemSettings;
   widgetStore: FakeWidgetStore;
   files: FakeFiles;
+  photoPicker: FakePhotoPicker;
   sharing: FakeSharing;
   documentPicker: FakeDocumentPicker;
   DateTimePicker: FakeDateTimePicker;
@@ -52,6 +54,7 @@ export function createFakeServices(
     systemSettings: createFakeSystemSettings(),
     widgetStore: createFakeWidgetStore(),
     files,
+    photoPicker: createFakePhotoPicker(files),
     sharing,
     documentPicker: createFakeDocumentPicker(files, sharing),
     DateTimePicker: createFakeDateTimePicker(),
@@ -68,6 +71,7 @@ export function getFakeStates(services: FakeServices): Record<string, StoreApi<o
     notifications: services.notifications.state,
     mail: services.mail.state,
     reminders: services.reminders.state,
+    photoPicker: services.photoPicker.state,
     widgetStore: services.widgetStore.state,
   };
 }

@@ -11,6 +11,7 @@ import { MailSection } from './mail-section';
 import { NotificationsSection } from './notifications-section';
 import { PanelSection, type SectionProps } from './panel-section';
 import { PetSection } from './pet-section';
+import { PhotoPickerSection } from './photo-picker-section';
 import { PickerSection } from './picker-section';
 import { RemindersSection } from './reminders-section';
 import { StorageSection } from './storage-section';
@@ -62,6 +63,7 @@ export function DevPanel({ services, onLoadScenario }: DevPanelProps): ReactElem
         <AnalyticsSection services={services} />
         <RemindersSection services={services} />
         <PickerSection services={services} />
+        <PhotoPickerSection picker={services.photoPicker} />
       </ScrollView>
     </View>
   );

@@ -4,6 +4,7 @@ import type { Moment } from '@/core/domain/moment';
 import { PRIORITIES, type Task } from '@/core/domain/task';
 import { createTask } from '@/core/domain/task-edits';
 import { createHistory } from './history';
+import { createLargeEntries } from './journal';
 import { createMemberData, createSampleLists } from './member-data';
 import { createRandom, type Random } from './random';
 import { SAMPLE_TASKS } from './sample-tasks';
@@ -65,5 +66,6 @@ export function createLargeData(moment: Moment): AppData {
     lists: [...data.lists, ...createSampleLists(moment)],
     tasks: [...history.tasks, ...openTasks],
     completions: history.completions,
+    journalEntries: createLargeEntries(moment),
   };
 }

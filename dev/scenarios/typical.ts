@@ -3,6 +3,7 @@ import { addDays, DAY_MS, getHour } from '@/core/domain/local-date';
 import type { Moment } from '@/core/domain/moment';
 import { createTask } from '@/core/domain/task-edits';
 import { createCompletion, createHistory, type History } from './history';
+import { createTypicalEntries } from './journal';
 import { createMemberData, createSampleLists } from './member-data';
 import { createRandom } from './random';
 import { SAMPLE_TASKS, TYPICAL_OPEN_TASKS } from './sample-tasks';
@@ -51,6 +52,7 @@ export function createTypicalData(moment: Moment): AppData {
     lists: [...data.lists, ...createSampleLists(moment)],
     tasks: [...history.tasks, ...doneToday.tasks, ...openTasks],
     completions: [...history.completions, ...doneToday.completions],
+    journalEntries: createTypicalEntries(moment),
     pet: { ...data.pet, moodScore: 65 },
   };
 }

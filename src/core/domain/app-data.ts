@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { eventCountsSchema } from './analytics/event-counts';
 import { completionSchema } from './completion';
 import { EMPTY_FEEDBACK_DRAFT, feedbackDraftSchema } from './feedback-draft';
-import { journalEntrySchema } from './journal-entry';
+import { journalEntrySchema, unusedPhotoSchema } from './journal-entry';
 import { weeklyLetterSchema } from './letters/letter';
 import { membershipSchema } from './membership';
 import type { Moment } from './moment';
@@ -28,6 +28,7 @@ export const appDataSchema = z.object({
   pet: petStateSchema,
   petInteractions: z.array(petInteractionSchema),
   journalEntries: z.array(journalEntrySchema),
+  unusedPhotos: z.array(unusedPhotoSchema),
   letters: z.array(weeklyLetterSchema),
   vacation: vacationSchema,
   settings: settingsSchema,
@@ -57,6 +58,7 @@ export function createInitialData({ now, today }: Moment): AppData {
     },
     petInteractions: [],
     journalEntries: [],
+    unusedPhotos: [],
     letters: [],
     vacation: { active: false, pastPeriods: [] },
     settings: DEFAULT_SETTINGS,

@@ -2,9 +2,19 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod/mini';
 import { formatCount } from './format';
 
+/** The share of a field's limit from which its counter is shown. */
+const COUNTER_THRESHOLD = 0.9;
+
 /** Counts user-perceived characters, so an emoji sequence is one. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
+}
+
+/** "1,850 / 2,000", or undefined while `text` is well under `maxLength`. */
+export function formatCounterNearLimit(text: string, maxLength: number): string | undefined {
+  if (text.length < maxLength * COUNTER_THRESHOLD) return undefined;
+  const count = countCharacters(text.trim());
+  return `${count.toLocaleString('en-US')} / ${maxLength.toLocaleString('en-US')}`;
 }
 
 /** The first `maxLength` user-perceived characters. Reads no further than that into `text`. */

@@ -10,6 +10,7 @@ import { iosLifecycle } from './lifecycle/ios-lifecycle';
 import { iosMailService } from './mail/ios-mail-service';
 import { createIosNotificationService } from './notifications/ios-notification-service';
 import { iosRemindersService } from './reminders/ios-reminders-service';
+import { iosPhotoPicker } from './photo-picker/ios-photo-picker';
 import type { Services } from './services';
 import { iosSharingService } from './sharing/ios-sharing-service';
 import { iosSystemSettings } from './system-settings/ios-system-settings';
@@ -29,6 +30,7 @@ export function createIosServices(): Services {
     systemSettings: iosSystemSettings,
     widgetStore: createIosWidgetStore(buildConfig.appGroupId),
     files: iosFileService,
+    photoPicker: iosPhotoPicker,
     sharing: iosSharingService,
     documentPicker: iosDocumentPicker,
     DateTimePicker: IosDateTimePicker,

@@ -8,6 +8,7 @@ import type { KeyValueStorage } from './key-value-storage/key-value-storage';
 import type { Lifecycle } from './lifecycle/lifecycle';
 import type { MailService } from './mail/mail-service';
 import type { NotificationService } from './notifications/notification-service';
+import type { PhotoPicker } from './photo-picker/photo-picker';
 import type { SharingService } from './sharing/sharing-service';
 import type { RemindersService } from './reminders/reminders-service';
 import type { SystemSettings } from './system-settings/system-settings';
@@ -26,6 +27,7 @@ export interface Services {
   systemSettings: SystemSettings;
   widgetStore: WidgetStore;
   files: FileService;
+  photoPicker: PhotoPicker;
   sharing: SharingService;
   documentPicker: DocumentPicker;
   DateTimePicker: DateTimePicker;

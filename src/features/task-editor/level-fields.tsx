@@ -4,8 +4,8 @@ import { EFFORTS, PRIORITIES } from '@/core/domain/task';
 import type { TaskFormValues } from '@/core/domain/task-form';
 import { useAppState } from '@/core/store/store-context';
 import { EFFORT_ICONS, EFFORT_LABELS, PRIORITY_LABELS } from '@/features/tasks';
+import { FormSection } from '@/ui/components/form-section';
 import { SegmentedControl } from '@/ui/components/segmented-control';
-import { FormSection } from './form-section';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
 const EFFORT_OPTIONS = EFFORTS.map((value) => ({

@@ -3,10 +3,10 @@ import { useController } from 'react-hook-form';
 import type { TaskFormValues } from '@/core/domain/task-form';
 import { hasReminder } from '@/core/domain/task-schedule';
 import { NotificationPermissionNotice } from '@/features/notifications';
+import { FormSection } from '@/ui/components/form-section';
 import { RowGroup } from '@/ui/components/row-group';
 import { DueDateChips, DueDateRow } from './due-date-controls';
 import { DueTimeControls } from './due-time-controls';
-import { FormSection } from './form-section';
 import { ReminderControls } from './reminder-controls';
 import { RepeatControls } from './repeat-controls';
 

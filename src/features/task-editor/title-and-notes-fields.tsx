@@ -3,20 +3,12 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/core/domain/task';
 import type { TaskFormValues } from '@/core/domain/task-form';
-import { countCharacters } from '@/core/domain/text';
+import { formatCounterNearLimit } from '@/core/domain/text';
 import { TextField } from '@/ui/components/text-field';
 import { createStyles, MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from '@/ui/theme';
 
 /** A longer title uses a smaller type size. */
 const MAX_LARGE_TITLE_LENGTH = 60;
-/** The share of a field's limit from which its counter is shown. */
-const COUNTER_THRESHOLD = 0.9;
-
-function getCounter(text: string, maxLength: number): string | undefined {
-  if (text.length < maxLength * COUNTER_THRESHOLD) return undefined;
-  const count = countCharacters(text.trim());
-  return `${count.toLocaleString('en-US')} / ${maxLength.toLocaleString('en-US')}`;
-}
 
 export function TitleAndNotesFields({
   shouldFocusTitle,
@@ -44,7 +36,7 @@ export function TitleAndNotesFields({
         // The field wraps, but a title is one line, also when it is pasted.
         onChangeText={(text) => setTitle(text.replace(/[\r\n]+/g, ' '))}
         error={titleState.error?.message}
-        counter={getCounter(title, MAX_TITLE_LENGTH)}
+        counter={formatCounterNearLimit(title, MAX_TITLE_LENGTH)}
         autoFocus={shouldFocusTitle}
         multiline
         scrollEnabled={false}
@@ -64,7 +56,7 @@ export function TitleAndNotesFields({
         value={notes}
         onChangeText={setNotes}
         error={notesState.error?.message}
-        counter={getCounter(notes, MAX_NOTES_LENGTH)}
+        counter={formatCounterNearLimit(notes, MAX_NOTES_LENGTH)}
         multiline
         style={styles.notes}
       />

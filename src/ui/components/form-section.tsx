@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/ui/components/app-text';
-import { spacing } from '@/ui/theme';
+import { spacing } from '../theme';
+import { AppText } from './app-text';
 
 interface FormSectionProps {
   title: string;
