@@ -4,6 +4,7 @@ import type { LocalDate } from '@/core/domain/local-date';
 import { findRecord } from '@/core/domain/records';
 import type { Task } from '@/core/domain/task';
 import type { NotificationResponse } from '@/core/services/notifications/notification-service';
+import { isLetterAvailable } from '@/core/store/letter-actions';
 import { snoozeReminder } from '@/core/store/notification-actions';
 import { useAppStore } from '@/core/store/store-context';
 import { completeTask } from '@/core/store/task-actions';
@@ -36,8 +37,14 @@ export function NotificationRouter(): null {
     showToast({ message: isSnoozed ? 'I’ll remind you in an hour.' : STALE_REMINDER_MESSAGE });
   }
 
+  function openLetter(letterId: string): void {
+    const path = isLetterAvailable(store, letterId) ? `/letters/${letterId}` : '/letters';
+    if (pathname !== path) router.push(path);
+  }
+
   const handleResponse = useEffectEvent(({ action, item }: NotificationResponse) => {
-    const { taskId, occurrenceDate } = item;
+    const { taskId, occurrenceDate, letterId } = item;
+    if (letterId) return openLetter(letterId);
     if (!taskId || !occurrenceDate) return openHome();
     const task = findRecord(store.getState().data.tasks, taskId);
     if (task?.status !== 'open') {

@@ -2,6 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hand from 'lucide-react-native/icons/hand';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Mail from 'lucide-react-native/icons/mail';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactElement } from 'react';
 import { hasAccess } from '@/core/domain/access';
@@ -39,6 +40,12 @@ const TOGGLES: Toggle[] = [
     title: 'Greetings',
     subtitle: 'A hello, twice a week at most',
     icon: Hand,
+  },
+  {
+    settingName: 'notifyLetter',
+    title: 'Weekly letter',
+    subtitle: 'When it arrives on Sunday',
+    icon: Mail,
   },
 ];
 

@@ -63,3 +63,14 @@ export const GREETING_LINES: Variants<string> = [
   'I sat in a box today. Highly recommended.',
   'Sending one slow blink your way.',
 ];
+
+export const LETTER_LINES: Variants<string> = [
+  'I wrote to you. The ink is nearly dry.',
+  'Special delivery! I licked the envelope myself.',
+  'It’s sealed with a paw, and it’s all yours.',
+  'Something to read with your feet up.',
+  'It’s Sunday, so I got out my good paper.',
+  'You have mail. I’m sitting on it to keep it warm.',
+  'A few words from the meadow, whenever you like.',
+  'I used my best handwriting for this one.',
+];

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { localDateSchema } from '../local-date';
 import { timestampSchema } from '../moment';
 
-/** About three weeks of greetings and kept promises. */
+/** About three weeks of greetings, kept promises and letter notices. */
 const MAX_DELIVERED_ID_COUNT = 30;
 
 const snoozeSchema = z.object({

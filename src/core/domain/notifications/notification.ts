@@ -10,7 +10,7 @@ export const MAX_PENDING_COUNT = 60;
 export const notificationItemSchema = z.object({
   /** The same notification has the same ID in every build of the schedule. */
   id: z.string(),
-  kind: z.enum(['rundown', 'reminder', 'promise', 'greeting']),
+  kind: z.enum(['rundown', 'reminder', 'promise', 'greeting', 'letter']),
   title: z.string(),
   body: z.string(),
   date: localDateSchema,
@@ -20,6 +20,8 @@ export const notificationItemSchema = z.object({
   /** For a reminder: the task and the occurrence that it is about. */
   taskId: z.optional(z.string()),
   occurrenceDate: z.optional(localDateSchema),
+  /** For a letter notice: the letter that it announces. */
+  letterId: z.optional(z.string()),
 });
 export type NotificationItem = z.infer<typeof notificationItemSchema>;
 

@@ -66,7 +66,12 @@ describe('the schedule', () => {
   });
 
   it('holds only reminders when every toggle is off', () => {
-    const settings = { notifyRundown: false, notifyGreetings: false, notifyPromises: false };
+    const settings = {
+      notifyRundown: false,
+      notifyGreetings: false,
+      notifyPromises: false,
+      notifyLetter: false,
+    };
     const other = { ...DENTIST, id: 'other' };
     const data = completeAt(
       buildData({ tasks: [DENTIST, other], settings }),

@@ -5,6 +5,7 @@ import { createMoment, type Moment, type Timestamp } from '../moment';
 import { isWelcomeDone } from '../settings';
 import { buildGreetings } from './greetings';
 import { buildKeptPromises } from './kept-promises';
+import { buildLetterNotice } from './letter-notice';
 import {
   compareTriggers,
   isTriggerAfter,
@@ -20,6 +21,7 @@ import { buildSnoozes } from './snoozes';
 const BUILDERS: NotificationBuilder[] = [
   buildRundowns,
   buildGreetings,
+  buildLetterNotice,
   buildKeptPromises,
   buildSnoozes,
   buildReminders,
@@ -31,7 +33,7 @@ export function areNotificationsSuspended(data: AppData, now: Timestamp): boolea
 
 /** Whether the ID of `item` may be delivered only once, whatever happens to the data or the clock. */
 export function isRateLimited(item: NotificationItem): boolean {
-  return item.kind === 'greeting' || item.kind === 'promise';
+  return item.kind === 'greeting' || item.kind === 'promise' || item.kind === 'letter';
 }
 
 /** Every notification that should be pending at `moment`, earliest first. */

@@ -1,0 +1,27 @@
+import { applyDueLetters, listDueWeeks } from '@/core/domain/letters/due-letters';
+import { findRecord, updateRecord } from '@/core/domain/records';
+import { readMoment, type AppStore } from './app-store';
+import { updateData } from './update-data';
+
+/** This is not activity of the user, so it does not go through `updateData`. */
+export function writeDueLetters(store: AppStore): void {
+  const { data, moment } = store.getState();
+  const updatedData = applyDueLetters(data, moment);
+  if (updatedData !== data) store.setState({ data: updatedData });
+}
+
+/** Whether the letter exists or is about to be written. A notification's tap can precede it. */
+export function isLetterAvailable(store: AppStore, letterId: string): boolean {
+  const { data } = store.getState();
+  if (findRecord(data.letters, letterId)) return true;
+  const dueWeeks = listDueWeeks(data, readMoment(store.services.clock));
+  return dueWeeks.some(({ weekStart }) => weekStart === letterId);
+}
+
+/** Reading is not gated by membership. */
+export function markLetterRead(store: AppStore, letterId: string): void {
+  updateData(store, (data) => ({
+    ...data,
+    letters: updateRecord(data.letters, letterId, { read: true }),
+  }));
+}
