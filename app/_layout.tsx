@@ -39,6 +39,8 @@ export default function RootLayout(): ReactElement {
               <Stack.Screen name="privacy" />
               <Stack.Screen name="export" />
               <Stack.Screen name="delete-data" />
+              <Stack.Screen name="letters/index" />
+              <Stack.Screen name="letters/[id]" />
             </Stack.Protected>
             <Stack.Protected guard={!isSetUp}>
               <Stack.Screen name="welcome" options={{ animation: 'fade' }} />

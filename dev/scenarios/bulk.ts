@@ -5,6 +5,7 @@ import { PRIORITIES, type Task } from '@/core/domain/task';
 import { createTask } from '@/core/domain/task-edits';
 import { createHistory } from './history';
 import { createLargeEntries } from './journal';
+import { addLetters } from './letters';
 import { createMemberData, createSampleLists } from './member-data';
 import { createRandom, type Random } from './random';
 import { SAMPLE_TASKS } from './sample-tasks';
@@ -61,11 +62,12 @@ export function createLargeData(moment: Moment): AppData {
     getTaskCount: () => LARGE_DAILY_COUNT,
     getRepeatingTasks: () => dailyTasks,
   });
-  return {
+  const sampleData = {
     ...data,
     lists: [...data.lists, ...createSampleLists(moment)],
     tasks: [...history.tasks, ...openTasks],
     completions: history.completions,
     journalEntries: createLargeEntries(moment),
   };
+  return addLetters(sampleData, moment);
 }

@@ -56,7 +56,7 @@ function createFewCompletionsData(moment: Moment): AppData {
   const completions = data.completions.slice(-5);
   const taskIds = new Set(completions.map(({ taskId }) => taskId));
   const tasks = data.tasks.filter(({ id, status }) => status === 'open' || taskIds.has(id));
-  return { ...data, tasks, completions };
+  return { ...data, tasks, completions, letters: [] };
 }
 
 export const SCENARIOS = {

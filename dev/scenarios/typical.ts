@@ -4,6 +4,7 @@ import type { Moment } from '@/core/domain/moment';
 import { createTask } from '@/core/domain/task-edits';
 import { createCompletion, createHistory, type History } from './history';
 import { createTypicalEntries } from './journal';
+import { addLetters } from './letters';
 import { createMemberData, createSampleLists } from './member-data';
 import { createRandom } from './random';
 import { SAMPLE_TASKS, TYPICAL_OPEN_TASKS } from './sample-tasks';
@@ -47,7 +48,7 @@ export function createTypicalData(moment: Moment): AppData {
       ),
   });
   const doneToday = createDoneToday(moment);
-  return {
+  const sampleData = {
     ...data,
     lists: [...data.lists, ...createSampleLists(moment)],
     tasks: [...history.tasks, ...doneToday.tasks, ...openTasks],
@@ -55,4 +56,5 @@ export function createTypicalData(moment: Moment): AppData {
     journalEntries: createTypicalEntries(moment),
     pet: { ...data.pet, moodScore: 65 },
   };
+  return addLetters(sampleData, moment);
 }

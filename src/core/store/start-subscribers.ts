@@ -1,5 +1,6 @@
 import { startAnalyticsSync } from './analytics-sync';
 import type { AppStore } from './app-store';
+import { startLetterSync } from './letter-sync';
 import { startNotificationSync } from './notification-sync';
 import { startPersistence } from './persistence';
 import { startTimeSync } from './time-sync';
@@ -9,6 +10,7 @@ export function startSubscribers(store: AppStore): () => void {
   const stopFunctions = [
     startAnalyticsSync(store),
     startTimeSync(store),
+    startLetterSync(store),
     startPersistence(store),
     startNotificationSync(store),
   ];
