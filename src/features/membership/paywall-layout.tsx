@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppState } from '@/core/store/store-context';
+import { PetStage, type PetResponse } from '@/features/pet';
+import { AppText } from '@/ui/components/app-text';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
+
+interface PaywallLayoutProps {
+  pet: PetResponse;
+  title: string;
+  message: string;
+  children?: ReactNode;
+  /** Fixed to the bottom edge. */
+  footer: ReactNode;
+}
+
+export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
+  const time = useAppState((state) => state.moment.time);
+  const bottomInset = useSafeAreaInsets().bottom;
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <PetStage response={props.pet} skyTime={time} />
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            variant="title"
+            isCentered
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {props.title}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {props.message}
+          </AppText>
+        </View>
+        {props.children}
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.xs) }]}>
+        {props.footer}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.xs,
+    gap: spacing.md,
+  },
+  text: { gap: spacing.xxs },
+  footer: { paddingTop: spacing.xs, paddingHorizontal: spacing.screen, gap: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import Sun from 'lucide-react-native/icons/sun';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppState, useAppStore } from '@/core/store/store-context';
+import { returnFromVacation } from '@/core/store/vacation-actions';
+import { PetCard } from '@/features/pet';
+import { Button } from '@/ui/components/button';
+import { ListRow } from '@/ui/components/list-row';
+import { RowGroup } from '@/ui/components/row-group';
+import { spacing } from '@/ui/theme';
+import { openPaywall } from './open-paywall';
+
+/** Replaces the pet card on Home while the user has no access. */
+export function SleepingCard({ isVisible }: { isVisible?: boolean }): ReactElement {
+  const store = useAppStore();
+  const isOnVacation = useAppState((state) => state.data.vacation.active);
+  return (
+    <View style={styles.cards}>
+      <PetCard
+        isVisible={isVisible}
+        subtitle="Your tasks are safe"
+        action={<Button isCompact icon={Sun} label="Wake up" onPress={openPaywall} />}
+      />
+      {isOnVacation ? (
+        <RowGroup>
+          <ListRow
+            icon={TreePalm}
+            tone="accent"
+            title="Vacation is on"
+            trailing={
+              <Button
+                isCompact
+                variant="secondary"
+                label="I’m back"
+                onPress={() => returnFromVacation(store)}
+              />
+            }
+          />
+        </RowGroup>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: spacing.sm } });
