@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { isWelcomeDone } from '@/core/domain/settings';
 import { useAppState } from '@/core/store/store-context';
 import { WriteFailureBanner } from '@/features/backup';
+import { PaywallRouter } from '@/features/membership';
 import { NotificationRouter } from '@/features/notifications';
 import { ToastHost } from '@/ui/components/toast-host';
 import { NavigationTheme } from '@/ui/navigation/navigation-theme';
@@ -32,6 +33,7 @@ export default function RootLayout(): ReactElement {
                 name="photo"
                 options={{ presentation: 'fullScreenModal', animation: 'fade' }}
               />
+              <Stack.Screen name="paywall" options={MODAL} />
               <Stack.Screen name="lists" />
               <Stack.Screen name="vacation" />
               <Stack.Screen name="feedback" />
@@ -50,6 +52,7 @@ export default function RootLayout(): ReactElement {
       </BottomSheetModalProvider>
       <ToastHost />
       <NotificationRouter />
+      <PaywallRouter />
     </NavigationTheme>
   );
 }

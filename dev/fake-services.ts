@@ -8,7 +8,9 @@ import { createFakeDateTimePicker, type FakeDateTimePicker } from './date-time-p
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './document-picker.fake';
 import { createFakeFiles, type FakeFiles } from './files.fake';
 import { createFakeLifecycle, type FakeLifecycle } from './lifecycle.fake';
+import { createFakeLinks, type FakeLinks } from './links.fake';
 import { createFakeMail, type FakeMail } from './mail.fake';
+import { createFakeMembership, type FakeMembership } from './membership.fake';
 import { createFakeNotifications, type FakeNotifications } from './notifications.fake';
 import { createFakePhotoPicker, type FakePhotoPicker } from './photo-picker.fake';
 import { createFakeSharing, type FakeSharing } from './sharing.fake';
@@ -25,6 +27,8 @@ export interface FakeServices extends Services {
   notifications: FakeNotifications;
   mail: FakeMail;
   reminders: FakeReminders;
+  membership: FakeMembership;
+  links: FakeLinks;
   systemSettings: FakeSystemSettings;
   widgetStore: FakeWidgetStore;
   files: FakeFiles;
@@ -51,6 +55,8 @@ export function createFakeServices(
     notifications: createFakeNotifications(clock),
     mail: createFakeMail(),
     reminders: createFakeReminders(clock),
+    membership: createFakeMembership(clock),
+    links: createFakeLinks(),
     systemSettings: createFakeSystemSettings(),
     widgetStore: createFakeWidgetStore(),
     files,
@@ -69,6 +75,7 @@ export function getFakeStates(services: FakeServices): Record<string, StoreApi<o
     clock: services.clock.state,
     storage: services.storage.state,
     notifications: services.notifications.state,
+    membership: services.membership.state,
     mail: services.mail.state,
     reminders: services.reminders.state,
     photoPicker: services.photoPicker.state,

@@ -9,5 +9,6 @@ export async function seedData(services: FakeServices, data: AppData): Promise<v
   for (const name of COLLECTION_NAMES)
     await services.storage.setItem(name, JSON.stringify(data[name]));
   await seedSamplePhotos(services.files, data.journalEntries);
+  services.membership.seed(data.membership);
   services.notifications.state.setState({ permission: 'granted' });
 }

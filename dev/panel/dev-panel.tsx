@@ -8,6 +8,7 @@ import { isScenarioName, SCENARIOS, type ScenarioName } from '../scenarios/scena
 import { AnalyticsSection } from './analytics-section';
 import { ClockSection } from './clock-section';
 import { MailSection } from './mail-section';
+import { MembershipSection } from './membership-section';
 import { NotificationsSection } from './notifications-section';
 import { PanelSection, type SectionProps } from './panel-section';
 import { PetSection } from './pet-section';
@@ -59,6 +60,7 @@ export function DevPanel({ services, onLoadScenario }: DevPanelProps): ReactElem
         <ClockSection services={services} />
         <StorageSection services={services} />
         <NotificationsSection services={services} />
+        <MembershipSection services={services} />
         <MailSection services={services} />
         <AnalyticsSection services={services} />
         <RemindersSection services={services} />

@@ -7,8 +7,8 @@ import { NEUTRAL_SCORE } from './mood';
 import { getNextPenaltyDate } from './penalty';
 import type { PetReturn, PetState } from './pet';
 
-const IDLE_RETURN_MS = DAY_MS;
-const IDLE_REVIEW_MS = 3 * DAY_MS;
+export const IDLE_RETURN_MS = DAY_MS;
+export const IDLE_REVIEW_MS = 3 * DAY_MS;
 
 /** Applies the end of a vacation, a lapse or an idle period at `moment`. */
 export function applyReturn(pet: PetState, lastReturn: PetReturn, moment: Moment): PetState {

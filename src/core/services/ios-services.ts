@@ -7,7 +7,9 @@ import { iosDocumentPicker } from './document-picker/ios-document-picker';
 import { iosFileService } from './files/ios-file-service';
 import { iosKeyValueStorage } from './key-value-storage/ios-key-value-storage';
 import { iosLifecycle } from './lifecycle/ios-lifecycle';
+import { iosLinkOpener } from './links/ios-link-opener';
 import { iosMailService } from './mail/ios-mail-service';
+import { createIosMembershipService } from './membership/ios-membership-service';
 import { createIosNotificationService } from './notifications/ios-notification-service';
 import { iosRemindersService } from './reminders/ios-reminders-service';
 import { iosPhotoPicker } from './photo-picker/ios-photo-picker';
@@ -27,6 +29,8 @@ export function createIosServices(): Services {
     notifications: createIosNotificationService(),
     mail: iosMailService,
     reminders: iosRemindersService,
+    membership: createIosMembershipService(buildConfig, iosClock),
+    links: iosLinkOpener,
     systemSettings: iosSystemSettings,
     widgetStore: createIosWidgetStore(buildConfig.appGroupId),
     files: iosFileService,

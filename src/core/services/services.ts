@@ -6,7 +6,9 @@ import type { DocumentPicker } from './document-picker/document-picker';
 import type { FileService } from './files/file-service';
 import type { KeyValueStorage } from './key-value-storage/key-value-storage';
 import type { Lifecycle } from './lifecycle/lifecycle';
+import type { LinkOpener } from './links/link-opener';
 import type { MailService } from './mail/mail-service';
+import type { MembershipService } from './membership/membership-service';
 import type { NotificationService } from './notifications/notification-service';
 import type { PhotoPicker } from './photo-picker/photo-picker';
 import type { SharingService } from './sharing/sharing-service';
@@ -24,6 +26,8 @@ export interface Services {
   notifications: NotificationService;
   mail: MailService;
   reminders: RemindersService;
+  membership: MembershipService;
+  links: LinkOpener;
   systemSettings: SystemSettings;
   widgetStore: WidgetStore;
   files: FileService;

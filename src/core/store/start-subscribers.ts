@@ -1,6 +1,7 @@
 import { startAnalyticsSync } from './analytics-sync';
 import type { AppStore } from './app-store';
 import { startLetterSync } from './letter-sync';
+import { startMembershipSync } from './membership-sync';
 import { startNotificationSync } from './notification-sync';
 import { startPersistence } from './persistence';
 import { startTimeSync } from './time-sync';
@@ -12,6 +13,7 @@ export function startSubscribers(store: AppStore): () => void {
     startTimeSync(store),
     startLetterSync(store),
     startPersistence(store),
+    startMembershipSync(store),
     startNotificationSync(store),
   ];
   return () => stopFunctions.forEach((stop) => stop());

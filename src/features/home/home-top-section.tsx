@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { getMood } from '@/core/domain/mood';
 import { useAppState } from '@/core/store/store-context';
 import { StorageNotice } from '@/features/backup';
+import { SleepingCard } from '@/features/membership';
 import { PetCard } from '@/features/pet';
 import { AwayCard } from '@/features/vacation';
 import { WhatsNewCard } from '@/features/whats-new';
@@ -19,13 +20,16 @@ export const HomeTopSection = memo(function HomeTopSection({
   isVisible,
   onLayout,
 }: HomeTopSectionProps): ReactElement {
+  const isAsleep = useAppState(({ data, moment }) => getMood(data, moment.now) === 'sleeping');
   const isAway = useAppState(({ data, moment }) => getMood(data, moment.now) === 'away');
   return (
     <View onLayout={onLayout} style={styles.section}>
       <HomeHeader />
       <StorageNotice />
       <WhatsNewCard />
-      {isAway ? <AwayCard isVisible={isVisible} /> : <PetCard isVisible={isVisible} />}
+      {isAsleep ? <SleepingCard isVisible={isVisible} /> : null}
+      {isAway ? <AwayCard isVisible={isVisible} /> : null}
+      {isAsleep || isAway ? null : <PetCard isVisible={isVisible} />}
     </View>
   );
 });

@@ -5,4 +5,5 @@ export { Pet } from './pet';
 export { PetCard } from './pet-card';
 export { PetFace } from './pet-face';
 export { PetScene } from './pet-scene';
+export { PetStage, type PetResponse } from './pet-stage';
 export { SpeechBubble } from './speech-bubble';

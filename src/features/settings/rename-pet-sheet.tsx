@@ -25,8 +25,7 @@ export function RenamePetSheet({ currentName, onClose }: RenamePetSheetProps): R
     mode: 'onChange',
   });
   const saveName = handleSubmit(({ name }) => {
-    renamePet(store, name);
-    onClose();
+    if (renamePet(store, name)) onClose();
   });
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DataGroup } from '@/features/backup';
+import { MembershipGroup } from '@/features/membership';
 import { NotificationSettings } from '@/features/notifications';
 import { PrivacyGroup } from '@/features/privacy';
 import { RemindersImportRow } from '@/features/reminders-import';
@@ -19,6 +20,7 @@ export function YouScreen(): ReactElement {
         <PetProfileCard />
         <VacationGroup />
         <NotificationSettings />
+        <MembershipGroup />
         <PrivacyGroup />
         <RowGroup title="Import">
           <RemindersImportRow />
