@@ -1,14 +1,11 @@
 import { FEEDBACK_CATEGORY_LABELS, type FeedbackDraft } from './feedback-draft';
+import { replaceLoneSurrogates } from './text';
 
 export interface FeedbackMail {
   recipient: string;
   subject: string;
   body: string;
 }
-
-const LONE_SURROGATE_PATTERN =
-  /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** The one source of the preview, the `mailto:` URL and the copied text. */
 export function buildFeedbackMail(
@@ -17,8 +14,7 @@ export function buildFeedbackMail(
   appVersion: string,
 ): FeedbackMail {
   const category = FEEDBACK_CATEGORY_LABELS[draft.category];
-  // A lone surrogate has no UTF-8 encoding, and `encodeURIComponent` throws on it.
-  const message = draft.message.trim().replace(LONE_SURROGATE_PATTERN, REPLACEMENT_CHARACTER);
+  const message = replaceLoneSurrogates(draft.message.trim());
   const details = `Category: ${category}\nApp version: ${appVersion}`;
   return {
     recipient,

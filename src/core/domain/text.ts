@@ -5,6 +5,15 @@ import { formatCount } from './format';
 /** The share of a field's limit from which its counter is shown. */
 const COUNTER_THRESHOLD = 0.9;
 
+const LONE_SURROGATE_PATTERN =
+  /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+/** A lone surrogate has no UTF-8 encoding: `encodeURIComponent` and Swift's `JSONDecoder` reject it. */
+export function replaceLoneSurrogates(text: string): string {
+  return text.replace(LONE_SURROGATE_PATTERN, REPLACEMENT_CHARACTER);
+}
+
 /** Counts user-perceived characters, so an emoji sequence is one. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
