@@ -13,6 +13,8 @@ const SAMPLE_PHOTO_NAMES: Variants<SamplePhotoName> = ['lake', 'coffee', 'plant'
 
 export interface FakePhotoPicker extends PhotoPicker {
   state: StoreApi<{ mode: PhotoPickerMode; pickCount: number }>;
+  /** Leaves entries whose photos are missing, as a restore from a JSON export does. */
+  deleteImportedPhotos(): Promise<void>;
 }
 
 export function readSamplePhoto(name: SamplePhotoName): Uint8Array {
@@ -24,6 +26,7 @@ export function createFakePhotoPicker(files: FakeFiles): FakePhotoPicker {
   const state: FakePhotoPicker['state'] = createStore(() => ({ mode: 'picks', pickCount: 0 }));
   return {
     state,
+    deleteImportedPhotos: () => files.clearDirectory('photos'),
     async pickPhoto() {
       const { mode, pickCount } = state.getState();
       if (mode === 'cancels') return undefined;

@@ -22,6 +22,7 @@ export function PhotoPickerSection({ picker }: { picker: FakePhotoPicker }): Rea
           onPress={() => picker.state.setState({ mode })}
         />
       ))}
+      <Chip label="Delete photo files" onPress={() => void picker.deleteImportedPhotos()} />
     </PanelSection>
   );
 }
