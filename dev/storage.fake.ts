@@ -24,6 +24,7 @@ export function createMemoryStorage(): KeyValueStorage {
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
     getAllKeys: async () => [...values.keys()],
+    clear: async () => values.clear(),
   };
 }
 
@@ -42,6 +43,10 @@ export function createFakeStorage(backingStorage: KeyValueStorage): FakeStorage 
       state.setState({ remainingWriteCount: remainingWriteCount - 1 });
   }
 
+  async function getAllKeys(): Promise<string[]> {
+    return (await backingStorage.getAllKeys()).filter((key) => !key.startsWith(DEV_KEY_PREFIX));
+  }
+
   return {
     state,
     countWrite,
@@ -58,7 +63,12 @@ export function createFakeStorage(backingStorage: KeyValueStorage): FakeStorage 
       countWrite(key);
       await backingStorage.removeItem(key);
     },
-    getAllKeys: async () =>
-      (await backingStorage.getAllKeys()).filter((key) => !key.startsWith(DEV_KEY_PREFIX)),
+    getAllKeys,
+    async clear() {
+      for (const key of await getAllKeys()) {
+        countWrite(key);
+        await backingStorage.removeItem(key);
+      }
+    },
   };
 }

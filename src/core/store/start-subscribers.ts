@@ -1,5 +1,6 @@
 import { startAnalyticsSync } from './analytics-sync';
 import type { AppStore } from './app-store';
+import { startPhotoCleanup } from './journal-photos';
 import { startLetterSync } from './letter-sync';
 import { startMembershipSync } from './membership-sync';
 import { startNotificationSync } from './notification-sync';
@@ -15,6 +16,7 @@ export function startSubscribers(store: AppStore): () => void {
     startPersistence(store),
     startMembershipSync(store),
     startNotificationSync(store),
+    startPhotoCleanup(store),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }
