@@ -1,4 +1,4 @@
-import { addDays, type LocalDate, type LocalTime } from './local-date';
+import { countDaysBetween, toLocalTime, type LocalDate, type LocalTime } from './local-date';
 import { toUtcTimestamp } from './moment';
 
 /** The device's display preferences for dates and times. */
@@ -43,8 +43,9 @@ export function formatDate(date: LocalDate, style: DateStyle, locale: Locale): s
 /** "Today", "Tomorrow", "Yesterday" or a short date, with the year when it differs from `today`. */
 export function formatRelativeDate(date: LocalDate, today: LocalDate, locale: Locale): string {
   if (date === today) return 'Today';
-  if (date === addDays(today, 1)) return 'Tomorrow';
-  if (date === addDays(today, -1)) return 'Yesterday';
+  const dayOffset = countDaysBetween(today, date);
+  if (dayOffset === 1) return 'Tomorrow';
+  if (dayOffset === -1) return 'Yesterday';
   const isSameYear = date.slice(0, 4) === today.slice(0, 4);
   return formatDate(date, isSameYear ? 'short' : 'withYear', locale);
 }
@@ -55,7 +56,18 @@ export function formatTime(time: LocalTime, locale: Locale): string {
   return format.format(toUtcTimestamp('2000-01-01', time));
 }
 
+/** "6 AM", or "06:00" on a 24-hour clock, where a bare number would not read as a time. */
+export function formatHour(hour: number, locale: Locale): string {
+  const time = toLocalTime(hour, 0);
+  if (locale.uses24HourClock) return formatTime(time, locale);
+  const format = getFormat(locale.languageTag, { hour: 'numeric', hourCycle: 'h12' });
+  return format.format(toUtcTimestamp('2000-01-01', time));
+}
+
+// `toLocaleString` would construct a formatter on each call.
+const countFormat = new Intl.NumberFormat('en-US');
+
 /** "1 task", "2,000 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
