@@ -32,21 +32,22 @@
       textarea {
         field-sizing: content;
       }
-      /* Gives the browser's switch the size and thumb of the iOS one. */
-      div:has(> input[role='switch']) {
+      /* Gives the browser's switch the size and thumb of the iOS one. Keep these selectors
+         narrow: with `div:has()`, Chromium restyles every div whenever an animation starts. */
+      [data-testid='switch'] {
         width: 51px !important;
         height: 31px !important;
-        & > div:first-child {
+        & > :first-child {
           height: 100%;
           border-radius: 16px !important;
         }
-        & > div:nth-child(2) {
+        & > :nth-child(2) {
           width: 31px !important;
           height: 31px !important;
           scale: 0.87;
           background: white !important;
         }
-        &:has(> :checked) > div:nth-child(2) {
+        &:has(> :checked) > :nth-child(2) {
           margin-left: -31px !important;
         }
       }
@@ -56,11 +57,11 @@
         visibility: hidden;
       }
       /* react-native-safe-area-context reads its insets from the padding of this element. */
-      body > div[style*='safe-area-inset'] {
+      body > div:empty:not(#root) {
         padding: 59px 0 34px !important;
       }
       @media (max-height: 700px) {
-        body > div[style*='safe-area-inset'] {
+        body > div:empty:not(#root) {
           padding: 20px 0 0 !important;
         }
       }
