@@ -54,7 +54,11 @@ function defineStep<T>(
 }
 
 const noInput = fc.constant(undefined);
-const toggles = fc.record({ notifyGreetings: fc.boolean(), notifyPromises: fc.boolean() });
+const toggles = fc.record({
+  notifyGreetings: fc.boolean(),
+  notifyPromises: fc.boolean(),
+  notifyLetter: fc.boolean(),
+});
 const relaunchInput = fc.tuple(fc.integer({ min: -6, max: 48 }), fc.constantFrom(...TIME_ZONES));
 const step = fc.oneof(
   { weight: 4, arbitrary: defineStep('complete', fc.nat(5), completeTaskAt) },
@@ -129,9 +133,13 @@ describe('any sequence of actions', () => {
       expect(times.filter((time) => time < '10:00' || time > '20:00')).toEqual([]);
     }));
 
-  it('never exceeds 1 kept promise a day', () =>
+  it.each([
+    ['kept promise', 'promise'],
+    ['letter notice', 'letter'],
+  ])('never exceeds 1 %s a day', (_, kind) =>
     assertAfterEachStep((app) => {
-      const dates = listDates(app, 'promise');
+      const dates = listDates(app, kind);
       expect(dates).toEqual([...new Set(dates)]);
-    }));
+    }),
+  );
 });

@@ -16,7 +16,7 @@ export const GREETING_LINES: Variants<string> = [
 ];
 
 export const NEWS_LINES: Variants<string> = [
-  'In my own news, I’ve befriended a snail named Gerald. We’re taking it slowly.',
+  'In my own news, my friendship with Gerald the snail is going well. We’re taking it slowly.',
   'As for me, I found a box that’s much too small, and I fit perfectly.',
   'I spent an afternoon stalking a leaf. It turned out to be a very worthy leaf.',
   'My news is that I caught my tail at last. Neither of us knew what to do next.',
@@ -58,7 +58,7 @@ export const WISH_LINES: Variants<string> = [
   'Save a little of next week for doing nothing. I can teach you.',
   'I’ll be right here, being glad about you.',
   'May your pillow be cool and your snacks be near.',
-  'I can’t wait to see you, though I will, and comfortably.',
+  'I’m looking forward to every bit of next week that has you in it.',
   'Tell me everything when you have a moment.',
   'Here’s to a soft landing on Monday.',
 ];

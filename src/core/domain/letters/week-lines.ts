@@ -1,8 +1,13 @@
 import type { Variants } from '../variants';
 import type { DayPart, Occasion } from './week-summary';
 
-// A day can be "last Sunday", so it never starts a sentence. A title can end in its own
+// A day can be "last Sunday evening", so it never starts a sentence. A title can end in its own
 // punctuation, so none follows it. The lists differ in length, which varies their combinations.
+
+/** "on Friday", but "last Sunday evening". */
+function formatOnDay(day: string): string {
+  return day.startsWith('last') ? day : `on ${day}`;
+}
 
 export const OCCASION_LINES: Record<Occasion, Variants<string>> = {
   firstWeek: [
@@ -59,91 +64,93 @@ export const SINGLE_COUNT_LINES: Variants<string> = [
 ];
 
 export const COUNT_LINES: Variants<(things: string) => string> = [
-  (things) => `You finished ${things} this week, and I was there for every one.`,
+  (things) => `You finished ${things} this week, and I had the best seat in the house.`,
   (things) => `I counted on my paws, then counted again to be sure: ${things} done this week.`,
   (things) => `This week you finished ${things}, and each one grew a flower.`,
   (things) => `I’m pleased to report ${things} done and one very proud cat.`,
   (things) => `You checked off ${things} this week, and my tail went up every time.`,
-  (things) => `Word around the meadow is that you finished ${things}. I may have spread it.`,
+  (things) => `Word around the meadow is that you finished ${things}. I may have told everyone.`,
   (things) => `I set aside a pebble for everything you finished this week: ${things} in all.`,
   (things) => `You saw ${things} through this week, under my close and fluffy supervision.`,
   (things) => `I’ve been saving this up for Sunday: you finished ${things}!`,
   (things) => `According to my notes, which I slept on, you finished ${things} this week.`,
-  (things) => `This week you got ${things} done, and I purred about them all.`,
+  (things) => `This week you got ${things} done, and I purred about each one.`,
 ];
 
 export const SINGLE_DAY_LINES: Variants<(day: string) => string> = [
-  (day) => `That made ${day} my favorite day.`,
+  (day) => `Naturally, ${day} was my favorite part of the week.`,
   (day) => `I’ve drawn a little heart around ${day}.`,
   (day) => `I’ll always think fondly of ${day}.`,
-  (day) => `That was ${day}, a day I now recommend to everyone.`,
+  (day) => `I now recommend ${day} to everyone I meet.`,
 ];
 
 export const ONE_DAY_LINES: Variants<(day: string) => string> = [
-  (day) => `It all happened ${day}, in one lovely pounce.`,
+  (day) => `It all happened ${formatOnDay(day)}, in one lovely pounce.`,
   (day) => `You fit it all into ${day}, the way I fit into a shoebox.`,
-  (day) => `Every bit of it was ${day}’s doing. What a day that was.`,
+  (day) => `You did the whole lot ${formatOnDay(day)}. I’m still catching my breath.`,
 ];
 
 export const BEST_DAY_LINES: Variants<(day: string, count: number) => string> = [
-  (day, count) => `Your day was ${day}, when you finished ${count}.`,
-  (day) => `The meadow was at its fullest ${day}.`,
+  (day, count) => `I’d say ${day} was your day, with ${count} done.`,
+  (day) => `The meadow was at its fullest ${formatOnDay(day)}.`,
   (day, count) => `I’m still thinking about ${day}, when ${count} flowers came up.`,
   (day) => `Your fullest day was ${day}, and I needed a nap just from watching.`,
-  (day, count) => `You did ${count} of them ${day}, so that day gets a gold star.`,
+  (day, count) => `You finished ${count} ${formatOnDay(day)} alone, so I’ve given it a gold star.`,
   (day) => `The prize for best day goes to ${day}. The prize is a leaf.`,
-  (day) => `Things really bloomed ${day}.`,
+  (day) => `Things really bloomed ${formatOnDay(day)}.`,
 ];
 
 export const TIED_DAY_LINES: Variants<(firstDay: string, secondDay: string) => string> = [
-  (first, second) => `It was a tie between ${first} and ${second}, so they’re sharing the ribbon.`,
-  (first, second) => `I grew just as many flowers ${first} as ${second}, and I sniffed them all.`,
-  (first, second) => `For flowers, ${first} and ${second} finished whisker to whisker.`,
-  (first, second) => `Both ${first} and ${second} think they were your day. I’ve told each it was.`,
-  (first, second) => `The flowers liked ${first} and ${second} exactly the same.`,
+  (first, second) => `Best day is a tie, so ${first} and ${second} are sharing the ribbon.`,
+  (first, second) => `I tried to choose between ${first} and ${second}, and fell asleep happy.`,
+  (first, second) =>
+    `In the race for best day, ${first} and ${second} finished whisker to whisker.`,
+  (first, second) => `Both ${first} and ${second} claim to be your best day, and both are right.`,
+  (first, second) => `You had two best days, ${first} and ${second}. One for each ear.`,
 ];
 
 export const SPREAD_LINES: Variants<string> = [
-  'You sprinkled them across the days, like seeds.',
-  'They came a little here and a little there, which is how I like my snacks.',
-  'You spread them around, so several days got to feel special.',
-  'They arrived at a stroll, and I enjoyed the walk.',
+  'You sprinkled your check marks across the days, like seeds.',
+  'You did some here and some there, which is how I like my snacks.',
+  'You shared the work around, so several days got to feel special.',
+  'The flowers kept coming on different days, so there was always a surprise.',
 ];
 
 export const DAY_PART_LINES: Record<DayPart, Variants<string>> = {
   morning: [
-    'Most of it happened in the morning, with the dew still on the grass.',
-    'You did most of it before noon, while I was still washing my ears.',
-    'Mornings were your time, and the birds were impressed.',
-    'The morning sun got to see most of it.',
+    'Most of your flowers opened in the morning, with the dew still on the grass.',
+    'You did most things before noon, while I was still washing my ears.',
+    'Morning was your time, and the birds were impressed.',
+    'The morning sun got to see most of your work.',
   ],
   afternoon: [
-    'Most of it happened in the afternoon, and I gladly moved my nap to watch.',
-    'Afternoons were your time, just when the sunbeam reaches my spot.',
-    'You did most of it in the afternoon, with the bees humming along.',
+    'You did most things in the afternoon, and I gladly moved my nap to watch.',
+    'Afternoon was your time, just when the sunbeam reaches my spot.',
+    'Most of your flowers opened in the afternoon, with the bees humming along.',
   ],
   evening: [
-    'Most of it happened in the evening, with the fireflies looking on.',
-    'Evenings were your time. Mine too, as it happens.',
-    'You did most of it in the evening, when everything is coziest.',
+    'Most of your flowers opened in the evening, with the fireflies looking on.',
+    'Evening was your time. Mine too, as it happens.',
+    'You did most things in the evening, when everything is coziest.',
   ],
 };
 
 export const ONLY_TASK_LINES: Variants<(title: string) => string> = [
-  (title) => `It was “${title}” and I thought you did it beautifully.`,
+  (title) => `The star of the week was “${title}” and I thought you did it beautifully.`,
   (title) => `I keep saying “${title}” to myself, followed by “done.”`,
   (title) => `The flower from “${title}” had the whole meadow to itself, and it loved that.`,
   (title) => `I’ve added “${title}” to my list of reasons to be proud of you.`,
-  (title) => `If anyone asks, “${title}” was my idea of a very good time.`,
+  (title) => `I was right beside you for “${title}” and I wouldn’t have been anywhere else.`,
 ];
 
 type TaskLine = (title: string, day: string) => string;
 
 export const BIGGEST_TASK_LINES: Variants<TaskLine> = [
-  (title, day) => `The biggest was “${title}” and you did it ${day}. I had to sit down.`,
+  (title, day) =>
+    `Your biggest task was “${title}” and you did it ${formatOnDay(day)}. I had to sit down.`,
   (title) => `Nothing was bigger than “${title}” and you climbed right over it.`,
   (title) => `The tallest flower came from “${title}” and I used it as a parasol.`,
-  (title, day) => `When you finished “${title}” ${day}, I did a lap of the meadow.`,
+  (title, day) => `When you finished “${title}” ${formatOnDay(day)}, I did a lap of the meadow.`,
   (title) => `I know “${title}” was the heavy one. You can put it down now.`,
   (title) => `“${title}” was the big one, and it’s done. I love that word.`,
   (title) => `I tell the story of “${title}” to anyone who sits still. It was the biggest of all.`,
@@ -151,13 +158,13 @@ export const BIGGEST_TASK_LINES: Variants<TaskLine> = [
 
 export const FAVORITE_TASK_LINES: Variants<TaskLine> = [
   (title) => `I had a soft spot for “${title}” from the start.`,
-  (title, day) => `When you finished “${title}” ${day}, I did a little spin.`,
+  (title, day) => `When you finished “${title}” ${formatOnDay(day)}, I did a little spin.`,
   (title) => `I pressed the flower from “${title}” in a book, by sitting on the book.`,
   (title) => `I don’t fully understand “${title}” but I could tell you did it well.`,
-  (title, day) => `I especially liked seeing “${title}” get its check mark ${day}.`,
+  (title, day) => `I especially liked seeing “${title}” get its check mark ${formatOnDay(day)}.`,
   (title) => `“${title}” is done, and I hope you felt as light as I did.`,
   (title) => `I told a ladybug about “${title}” and she was speechless.`,
-  (title) => `I’ve picked “${title}” as the one to brag about.`,
+  (title) => `I’ve picked “${title}” as the one to be proudest of.`,
 ];
 
 export const REPEATED_TASK_LINES: Variants<(title: string, times: string) => string> = [
@@ -168,14 +175,14 @@ export const REPEATED_TASK_LINES: Variants<(title: string, times: string) => str
   (title, times) => `You kept “${title}” going, ${times} over.`,
   (title, times) => `I saw “${title}” done ${times}, and it never got old.`,
   (title, times) => `You did “${title}” ${times}, the way I return to a good sunbeam.`,
-  (title, times) => `And you made room for “${title}” ${times}. I call that care.`,
-  (title, times) => `Our old friend “${title}” was checked off ${times}.`,
+  (title, times) => `You made room for “${title}” ${times}. I call that care.`,
+  (title, times) => `Our friend “${title}” was checked off ${times}.`,
 ];
 
 export const JOURNAL_LINES: Variants<(moments: string) => string> = [
   (moments) => `You tucked ${moments} into your journal. I didn’t peek, but I did sit on it.`,
   (moments) => `You wrote down ${moments}, and I’m guarding the journal with my whole body.`,
-  (moments) => `Your journal is ${moments} richer.`,
+  (moments) => `You gave ${moments} a home in your journal. It looks cozy in there.`,
   (moments) => `You saved ${moments} in your journal, which I think future you will like.`,
   (moments) => `I’m glad you stopped to write down ${moments}. Noticing is very catlike.`,
   (moments) => `You caught ${moments} for your journal. I’ve never even caught the moth.`,
@@ -183,7 +190,7 @@ export const JOURNAL_LINES: Variants<(moments: string) => string> = [
 
 export const JOURNAL_PHOTO_LINES: Variants<(moments: string) => string> = [
   (moments) => `You kept ${moments} in your journal, in pictures as well as words.`,
-  (moments) => `Your journal gained ${moments} and something to look at, too.`,
+  (moments) => `You put ${moments} in your journal, photo included. I’m available to model.`,
   (moments) => `You saved ${moments} in your journal, and even took care of the illustrations.`,
   (moments) => `You added ${moments} to your journal. I hear there’s photographic evidence.`,
   (moments) => `I’m glad you kept ${moments} in your journal, picture and all.`,
@@ -191,10 +198,10 @@ export const JOURNAL_PHOTO_LINES: Variants<(moments: string) => string> = [
 
 export const PETTING_LINES: Variants<string> = [
   'Thank you for petting me. I haven’t washed that spot.',
-  'You also petted me, which I consider important work.',
-  'I remember being petted, too. I replay it before naps.',
+  'You petted me this week, which I consider important work.',
+  'I remember being petted. I replay it before naps.',
   'You found time to pet me, and I’m still a little bit melted.',
   'For the record, the petting was excellent.',
   'I was petted this week, and I’d like that written down somewhere. There.',
-  'Thank you for the scratch behind the ears.',
+  'Thank you for the scratch behind the ears. That was exactly the spot.',
 ];

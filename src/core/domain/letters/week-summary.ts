@@ -1,11 +1,11 @@
 import type { AppData } from '../app-data';
 import type { Completion } from '../completion';
 import { formatDate, type Locale } from '../format';
-import { addDays, type LocalDate } from '../local-date';
+import { addDays, getHour, type LocalDate } from '../local-date';
 import { formatListedTitle } from '../notifications/task-title';
 import { EFFORT_POINTS, type Task } from '../task';
 import type { LetterStats } from './letter';
-import { getWeekEnd } from './letter-weeks';
+import { getWeekEnd, LETTER_TIME } from './letter-weeks';
 import { isOnVacation } from './vacation-days';
 import type { WeekRecords } from './week-records';
 
@@ -64,10 +64,11 @@ function rankGroups(completions: Completion[], field: 'localDate' | 'taskId'): C
   );
 }
 
-/** A period holds two Sundays. The one before `weekStart` is "last Sunday". */
-function formatDayName(date: LocalDate, weekStart: LocalDate): string {
-  const weekday = formatDate(date, 'weekday', LETTER_LOCALE);
-  return date < weekStart ? `last ${weekday}` : weekday;
+/** A period holds two Sundays. The earlier one starts in the evening, except after a flight. */
+function formatDayName({ localDate, hourOfDay }: Completion, weekStart: LocalDate): string {
+  const weekday = formatDate(localDate, 'weekday', LETTER_LOCALE);
+  if (localDate >= weekStart) return weekday;
+  return hourOfDay >= getHour(LETTER_TIME) ? `last ${weekday} evening` : `last ${weekday}`;
 }
 
 function findDayPart(completions: Completion[]): DayPart | undefined {
@@ -100,7 +101,7 @@ function summarizeTasks(
     repeatedTask: repeated && { title: formatListedTitle(repeated.task), count: repeated.count },
     featuredTask: featured && {
       title: formatListedTitle(featured.task),
-      day: formatDayName(featured.first.localDate, weekStart),
+      day: formatDayName(featured.first, weekStart),
       isBiggest:
         featured.effortPoints >= EFFORT_POINTS.medium &&
         completions.every(
@@ -119,7 +120,9 @@ export function summarizeWeek(
   const { weekStart, completions, journalEntries, isPetted } = week;
   const days = rankGroups(completions, 'localDate');
   const bestDay = days.at(0);
-  const topDates = days.filter(({ count }) => count === bestDay?.count).map(({ key }) => key);
+  const topDays = days
+    .filter(({ count }) => count === bestDay?.count)
+    .sort((first, second) => (first.key < second.key ? -1 : 1));
   return {
     weekStart,
     stats: {
@@ -129,7 +132,7 @@ export function summarizeWeek(
       journalCount: journalEntries.length,
     },
     occasion: findOccasion(data, week),
-    topDays: topDates.sort().map((date) => formatDayName(date, weekStart)),
+    topDays: topDays.map(({ first }) => formatDayName(first, weekStart)),
     topDayCompletionCount: bestDay?.count ?? 0,
     activeDayCount: days.length,
     dayPart: findDayPart(completions),

@@ -1,5 +1,6 @@
 import { buildData, buildMoment, buildTask, MONDAY_MORNING } from '@test/builders';
 import type { AppData } from '../app-data';
+import { applyDueLetters } from '../letters/due-letters';
 import { DAY_MS } from '../local-date';
 import { createMoment, type Moment } from '../moment';
 import { getOccurrenceDate, type Task } from '../task';
@@ -295,5 +296,35 @@ describe('kept promises', () => {
     const beforeMidnight = addSeconds(buildMoment('2027-01-10 23:59'), 58);
     const data = completeAt(buildData({ tasks: [DENTIST, other] }), DENTIST, beforeMidnight);
     expect(buildItems('promise', completeAt(data, other, MONDAY_MORNING))).toEqual([]);
+  });
+});
+
+describe('the letter notice', () => {
+  it('is at 18:00 on the next Sunday and names its letter', () => {
+    expect(buildItems('letter', buildData())).toMatchObject([
+      { date: '2027-01-17', time: '18:00', title: 'A letter from Buddy', letterId: '2027-01-11' },
+    ]);
+  });
+
+  it('moves to the following Sunday at 18:00', () => {
+    const items = buildItems('letter', buildData(), buildMoment('2027-01-17 18:00'));
+    expect(listTriggers(items)).toEqual(['2027-01-24 18:00']);
+  });
+
+  it('is absent when its toggle is off', () => {
+    expect(buildItems('letter', buildData({ settings: { notifyLetter: false } }))).toEqual([]);
+  });
+
+  it('skips a week spent fully on vacation', () => {
+    const pastPeriods = [{ startsOn: '2027-01-11', endsOn: '2027-01-17' }];
+    const data = buildData({ vacation: { active: false, pastPeriods } });
+    const items = buildItems('letter', data, buildMoment('2027-01-17 10:00'));
+    expect(listTriggers(items)).toEqual(['2027-01-24 18:00']);
+  });
+
+  it('skips a letter that was written before a westward flight', () => {
+    const data = applyDueLetters(buildData(), buildMoment('2027-01-17 18:30'));
+    const landing = buildMoment('2027-01-17 17:00', 'America/Los_Angeles');
+    expect(listTriggers(buildItems('letter', data, landing))).toEqual(['2027-01-24 18:00']);
   });
 });
