@@ -11,6 +11,7 @@ import { PanelSection, type SectionProps } from './panel-section';
 const PERMISSIONS: NotificationPermission[] = ['undetermined', 'granted', 'denied'];
 const RESPONSES: { label: string; kind: NotificationItem['kind']; action: NotificationAction }[] = [
   { label: 'Tap rundown', kind: 'rundown', action: 'open' },
+  { label: 'Tap letter', kind: 'letter', action: 'open' },
   { label: 'Tap reminder', kind: 'reminder', action: 'open' },
   { label: 'Reminder: Done', kind: 'reminder', action: 'complete' },
   { label: 'Reminder: In an hour', kind: 'reminder', action: 'snooze' },

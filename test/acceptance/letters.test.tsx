@@ -153,6 +153,12 @@ it('lets a lapsed user read a letter', async () => {
   expect((await readSavedData(services)).letters).toMatchObject([{ read: true }]);
 });
 
+it('shows both days of a tie in the stats', async () => {
+  const completions = [buildCompletion('2027-01-12 10:00'), buildCompletion('2027-01-15 10:00')];
+  await launchAt('2027-01-17 18:01', buildData({ completions }), '/letters/2027-01-11');
+  expect(screen.getByLabelText('Best days: Tue & Fri')).toBeOnTheScreen();
+});
+
 it('shows no stats in a week with no completions', async () => {
   await launchAt('2027-01-17 18:01', buildData(), '/letters/2027-01-11');
   expect(screen.getByText('Jan 11 – Jan 17, 2027')).toBeOnTheScreen();

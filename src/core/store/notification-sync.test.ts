@@ -27,8 +27,8 @@ async function startApp(data: AppData = buildData({ tasks: [DENTIST] })): Promis
 }
 
 describe('syncing', () => {
-  it('schedules the rundowns, greetings and reminders after launch', async () => {
-    expect(getScheduled(await startApp())).toHaveLength(10);
+  it('schedules the rundowns, greetings, letter notice and reminders after launch', async () => {
+    expect(getScheduled(await startApp())).toHaveLength(11);
   });
 
   it('calls the service only after the action has returned and the delay has passed', async () => {
@@ -102,7 +102,7 @@ describe('permission', () => {
     expect(getScheduled(app)).toHaveLength(0);
     await requestNotificationPermission(app.store);
     await waitForSync();
-    expect(getScheduled(app)).toHaveLength(9);
+    expect(getScheduled(app)).toHaveLength(10);
   });
 
   it('is read again on foreground', async () => {

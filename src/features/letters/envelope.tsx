@@ -32,7 +32,7 @@ function SealedCard({ title }: { title: string }): ReactElement {
       </Svg>
       <View style={styles.address}>
         <WaxSeal size={SEAL_SIZE} />
-        <AppText variant="heading" isCentered>
+        <AppText variant="heading" isCentered style={styles.title}>
           {title}
         </AppText>
         <AppText variant="eyebrow" color="accent" isCentered>
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xxs,
   },
+  title: { marginTop: spacing.xxs },
   opened: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1, gap: 2 },
 });

@@ -1,11 +1,10 @@
 import { useTheme } from '@/ui/theme';
 
 /** Illustration colors. Text on `paper` and `envelope` uses the theme's text colors. */
-const LIGHT_PALETTE = {
+export const LIGHT_PALETTE = {
   paper: '#FFF9EA',
   envelope: '#FAEBC8',
   flap: '#F4DDA8',
-  lining: '#E3C384',
   fold: '#E2C78E',
   seal: '#1D5A43',
   sealRim: '#337458',
@@ -20,7 +19,6 @@ const DARK_PALETTE: StationeryPalette = {
   paper: '#23281E',
   envelope: '#3B3420',
   flap: '#4C4226',
-  lining: '#2A2514',
   fold: '#62552F',
   seal: '#8DD2AD',
   sealRim: '#6DB590',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { PetFace } from '@/features/pet';
 import { useTheme } from '@/ui/theme';
-import { useStationeryPalette } from './palette';
+import { LIGHT_PALETTE, useStationeryPalette } from './palette';
 
 const STRIPE_HEIGHT = 7;
 const STRIPE_PITCH = 26;
@@ -74,13 +74,13 @@ export function WaxSeal({ size }: { size: number }): ReactElement {
   );
 }
 
-/** An opened envelope with its letter showing. */
+/** An opened envelope with its letter showing. Like the pet, it is the same in both themes. */
 export function OpenEnvelope({ size }: { size: number }): ReactElement {
-  const { paper, envelope, flap, lining, fold, stripes } = useStationeryPalette();
+  const { paper, envelope, flap, fold, stripes } = LIGHT_PALETTE;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 52 52">
       <G stroke={fold} strokeLinejoin="round" strokeLinecap="round">
-        <Path d="M3 22 26 3l23 19v20H3z" fill={lining} />
+        <Path d="M3 22 26 3l23 19v20H3z" fill={fold} />
         <Rect x={10} y={10} width={32} height={30} rx={2.5} fill={paper} />
         <Path d="M16 17h10M16 22h20M16 27h20" stroke={stripes[1]} strokeWidth={1.8} />
         <Path d="m3 22 23 15 23-15v23a4 4 0 0 1-4 4H7a4 4 0 0 1-4-4z" fill={flap} />

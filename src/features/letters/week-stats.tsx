@@ -40,6 +40,16 @@ function StatTile({ icon, label, value }: StatTileProps): ReactElement {
   );
 }
 
+function BestDayTile({ stats }: { stats: LetterStats }): ReactElement | null {
+  // A tie between the period's two Sundays has only one name.
+  const tiedDays = [...new Set(stats.tiedDays)];
+  if (tiedDays.length > 1) {
+    const shortNames = tiedDays.map((day) => day.slice(0, 3));
+    return <StatTile icon={Sun} label="Best days" value={shortNames.join(' & ')} />;
+  }
+  return stats.bestDay ? <StatTile icon={Sun} label="Best day" value={stats.bestDay} /> : null;
+}
+
 /** A value of zero is never shown, and a week with no completions shows nothing. */
 export function WeekStats({ stats }: { stats: LetterStats }): ReactElement | null {
   if (stats.completed === 0) return null;
@@ -47,7 +57,7 @@ export function WeekStats({ stats }: { stats: LetterStats }): ReactElement | nul
     <View style={styles.tiles}>
       <StatTile icon={Flower2} label="Finished" value={stats.completed} />
       <StatTile icon={Sprout} label="Effort points" value={stats.effortPoints} />
-      {stats.bestDay ? <StatTile icon={Sun} label="Best day" value={stats.bestDay} /> : null}
+      <BestDayTile stats={stats} />
       {stats.journalCount > 0 ? (
         <StatTile icon={NotebookPen} label="Moments" value={stats.journalCount} />
       ) : null}

@@ -72,8 +72,9 @@ it('shows the last day of a vacation', async () => {
 
 describe('notification settings', () => {
   it.each([
-    ['Morning rundown', ['greeting']],
-    ['Greetings', ['rundown']],
+    ['Morning rundown', ['greeting', 'letter']],
+    ['Greetings', ['rundown', 'letter']],
+    ['Weekly letter', ['rundown', 'greeting']],
   ])('cancel what %s scheduled when it is switched off', async (name, remainingKinds) => {
     const services = await renderYou();
     fireEvent(screen.getByRole('switch', { name }), 'valueChange', false);
@@ -84,7 +85,7 @@ describe('notification settings', () => {
   it('start the schedule after "Turn on"', async () => {
     const services = await renderYou({ permission: 'undetermined' });
     await pressButton('Turn on');
-    expect(listScheduledKinds(services)).toEqual(['rundown', 'greeting']);
+    expect(listScheduledKinds(services)).toEqual(['rundown', 'greeting', 'letter']);
     expect(screen.queryByText('Allow notifications')).toBeNull();
   });
 
@@ -92,6 +93,7 @@ describe('notification settings', () => {
     await renderYou({ permission: 'denied' });
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
     expect(screen.getAllByRole('switch').map(({ props }) => props.disabled)).toEqual([
+      true,
       true,
       true,
       true,

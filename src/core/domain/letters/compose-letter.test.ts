@@ -100,6 +100,14 @@ describe('the tasks', () => {
     expect(splitLetterBody(writeTaskLetter({ tasks })).paragraphs).toHaveLength(3);
   });
 
+  it('names the repeating task that was done most often', () => {
+    const completions = [
+      ...['11', '12'].map((day) => buildDone('Email', `2027-01-${day} 10:00`, 5)),
+      ...['13', '14', '15'].map((day) => buildDone('Stretch', `2027-01-${day} 10:00`, 1)),
+    ];
+    expect(writeLetter({ completions }).body).toContain('“Stretch” done 3 times');
+  });
+
   it.each([
     [['12', '13'], '“Stretch” done twice'],
     [['12', '13', '15'], '“Stretch” done 3 times'],

@@ -16,6 +16,8 @@ export const weeklyLetterSchema = z.object({
     effortPoints: z.int(),
     /** A weekday name. Absent for a week with no completions. */
     bestDay: z.optional(z.string()),
+    /** The weekday names, in order, when exactly two days tie for the most completions. */
+    tiedDays: z.optional(z.array(z.string())),
     journalCount: z.int(),
   }),
   /** The end of the period that the stats cover, and the start of the next letter's period. */

@@ -64,9 +64,13 @@ function rankGroups(completions: Completion[], field: 'localDate' | 'taskId'): C
   );
 }
 
+function formatWeekdayName(date: LocalDate): string {
+  return formatDate(date, 'weekday', LETTER_LOCALE);
+}
+
 /** A period holds two Sundays. The earlier one starts in the evening, except after a flight. */
 function formatDayName({ localDate, hourOfDay }: Completion, weekStart: LocalDate): string {
-  const weekday = formatDate(localDate, 'weekday', LETTER_LOCALE);
+  const weekday = formatWeekdayName(localDate);
   if (localDate >= weekStart) return weekday;
   return hourOfDay >= getHour(LETTER_TIME) ? `last ${weekday} evening` : `last ${weekday}`;
 }
@@ -128,7 +132,8 @@ export function summarizeWeek(
     stats: {
       completed: completions.length,
       effortPoints: days.reduce((total, { effortPoints }) => total + effortPoints, 0),
-      bestDay: bestDay && formatDate(bestDay.key, 'weekday', LETTER_LOCALE),
+      bestDay: bestDay && formatWeekdayName(bestDay.key),
+      tiedDays: topDays.length === 2 ? topDays.map(({ key }) => formatWeekdayName(key)) : undefined,
       journalCount: journalEntries.length,
     },
     occasion: findOccasion(data, week),

@@ -94,8 +94,8 @@ describe('the schedule', () => {
     it('fits the earliest in 60 requests', () => {
       const schedule = buildNotificationSchedule(data, MONDAY_MORNING, LOCALE);
       expect(schedule).toHaveLength(60);
-      // 7 rundowns and 2 greetings leave 51 requests.
-      expect(schedule.at(-1)?.title).toBe('Day 51');
+      // 7 rundowns, 2 greetings and the letter notice leave 50 requests.
+      expect(schedule.at(-1)?.title).toBe('Day 50');
     });
 
     it('is identical in a second build', () => {
