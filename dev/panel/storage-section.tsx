@@ -27,6 +27,7 @@ export function StorageSection({ services: { storage } }: SectionProps): ReactEl
         label="Corrupt tasks"
         onPress={() => void storage.setItem('tasks', '[{"id":"a","tit')}
       />
+      <Chip label="Lose every key" onPress={() => void storage.clear()} />
     </PanelSection>
   );
 }

@@ -11,6 +11,13 @@ export interface DataWriter {
   writeChanges(data: AppData): Promise<void>;
   /** Does `writeChanges`, then rewrites each changed collection and clears the pending changes. */
   writeCollections(data: AppData): Promise<void>;
+  /**
+   * Drops the pending changes and makes `data` the base of later writes. `writeBase` must store
+   * `data`. Each later write runs it first, until it has succeeded once.
+   */
+  reset(data: AppData, writeBase: () => Promise<void>): void;
+  /** Runs `write` when no other write is in progress. */
+  enqueue(write: () => Promise<void>): Promise<void>;
 }
 
 export function createDataWriter(storage: KeyValueStorage, loaded: LoadedData): DataWriter {
@@ -18,6 +25,7 @@ export function createDataWriter(storage: KeyValueStorage, loaded: LoadedData): 
   let pendingChanges = loaded.pendingChanges;
   let storedChanges: Changes | undefined;
   let isVersionStored = false;
+  let writePendingBase: (() => Promise<void>) | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
   function enqueue(write: () => Promise<void>): Promise<void> {
@@ -34,6 +42,8 @@ export function createDataWriter(storage: KeyValueStorage, loaded: LoadedData): 
   }
 
   async function writeChanges(data: AppData): Promise<void> {
+    await writePendingBase?.();
+    writePendingBase = undefined;
     if (data !== previousData) {
       pendingChanges = mergeChanges(pendingChanges, diffData(previousData, data));
       previousData = data;
@@ -58,7 +68,17 @@ export function createDataWriter(storage: KeyValueStorage, loaded: LoadedData): 
     await storePendingChanges();
   }
 
+  function reset(data: AppData, writeBase: () => Promise<void>): void {
+    void enqueue(async () => {
+      previousData = data;
+      pendingChanges = {};
+      writePendingBase = writeBase;
+    });
+  }
+
   return {
+    reset,
+    enqueue,
     writeChanges: (data) => enqueue(() => writeChanges(data)),
     writeCollections: (data) => enqueue(() => writeCollections(data)),
   };

@@ -4,10 +4,13 @@ import {
   type AppData,
   type CollectionName,
 } from '@/core/domain/app-data';
+import { EXPORTED_NAMES } from '@/core/domain/exported-data';
 import { repairLists } from '@/core/domain/list-repair';
 import type { Moment } from '@/core/domain/moment';
 import { isUnavailable, type StorageProblem } from '@/core/domain/storage-problem';
+import type { FileService } from '@/core/services/files/file-service';
 import type { KeyValueStorage } from '@/core/services/key-value-storage/key-value-storage';
+import { findLostCollections } from './backups';
 import { applyChange, changesSchema, diffData, mergeChanges, type Changes } from './changes';
 import { FORMAT_VERSION, FORMAT_VERSION_KEY, PENDING_CHANGES_KEY } from './keys';
 import { parseJson, readCollection, validateCollection, writeBakKey } from './read-collection';
@@ -33,13 +36,14 @@ interface CollectionStatus {
   problem?: StorageProblem['kind'];
 }
 
-async function readPendingChanges(storage: KeyValueStorage): Promise<Changes> {
+/** Resolves to undefined if the payload is corrupt. */
+async function readPendingChanges(storage: KeyValueStorage): Promise<Changes | undefined> {
   const payload = await storage.getItem(PENDING_CHANGES_KEY);
   if (payload === null) return {};
   const result = changesSchema.safeParse(parseJson(payload));
   if (result.success) return result.data;
   await writeBakKey(storage, PENDING_CHANGES_KEY, payload);
-  return {};
+  return undefined;
 }
 
 /** Sets `data[name]` to the stored collection with its pending change replayed. */
@@ -71,16 +75,36 @@ function updateProblems(
   });
 }
 
+/** The problems of collections whose key is gone though a backup has them. */
+async function findMissingProblems(
+  files: FileService,
+  statuses: CollectionStatus[],
+  knownProblems: StorageProblem[],
+): Promise<StorageProblem[]> {
+  const missingNames = EXPORTED_NAMES.filter(
+    (name) =>
+      statuses.some((status) => status.name === name && !status.isStored) &&
+      !knownProblems.some(({ id }) => id === name),
+  );
+  return (await findLostCollections(files, missingNames)).map((id) => ({ id, kind: 'missing' }));
+}
+
 /**
  * Loads every collection and replays the pending changes. Rejects with `NewerFormatError` before
  * writing anything if the data comes from a newer release, and with the storage error if the format
- * version or the pending changes cannot be read.
+ * version or the pending changes cannot be read. With `files`, it compares missing keys with the
+ * backups.
  */
-export async function loadData(storage: KeyValueStorage, moment: Moment): Promise<LoadedData> {
+export async function loadData(
+  storage: KeyValueStorage,
+  moment: Moment,
+  files?: FileService,
+): Promise<LoadedData> {
   const storedVersion = Number(await storage.getItem(FORMAT_VERSION_KEY));
   if (storedVersion > FORMAT_VERSION) throw new NewerFormatError(storedVersion);
 
-  const storedChanges = await readPendingChanges(storage);
+  const validChanges = await readPendingChanges(storage);
+  const storedChanges = validChanges ?? {};
   const storedData = createInitialData(moment);
   const loadByName = (name: CollectionName): Promise<CollectionStatus> =>
     loadCollection(storage, name, storedChanges, storedData);
@@ -89,12 +113,16 @@ export async function loadData(storage: KeyValueStorage, moment: Moment): Promis
   const otherNames = COLLECTION_NAMES.filter((name) => name !== 'storageProblems');
   const statuses = [problemsStatus, ...(await Promise.all(otherNames.map(loadByName)))];
   const storageProblems = updateProblems(storedData.storageProblems, statuses);
+  if (files) storageProblems.push(...(await findMissingProblems(files, statuses, storageProblems)));
+  if (!validChanges || storedData.storageProblems.some(({ id }) => id === PENDING_CHANGES_KEY))
+    storageProblems.push({ id: PENDING_CHANGES_KEY, kind: 'corrupt' });
   const data = { ...repairLists(storedData, moment.now), storageProblems };
 
-  // A damaged collection is rewritten, so that the next launch does not copy it again.
+  // A damaged collection is rewritten, so that the next launch does not copy it again. A missing
+  // one is written, so that a key that is missing later has been lost.
   const rewrites: Changes = {};
-  for (const { name, problem } of statuses) {
-    if (!problem || problem === 'unavailable') continue;
+  for (const { name, isStored, problem } of statuses) {
+    if (problem === 'unavailable' || (isStored && !problem)) continue;
     rewrites[name] = Array.isArray(data[name])
       ? { upserts: [], removedIds: [] }
       : { value: data[name] };

@@ -1,3 +1,4 @@
+import type { AppData } from '@/core/domain/app-data';
 import type { AppStore } from './app-store';
 import { subscribeToData } from './subscribe-to-data';
 
@@ -19,6 +20,17 @@ export async function saveNow(store: AppStore): Promise<boolean> {
     store.setState({ isWriteFailing: true });
     return false;
   }
+}
+
+/** Shows `data` in place of all data, and stores it with `writeBase`. Resolves as `saveNow` does. */
+export function replaceData(
+  store: AppStore,
+  data: AppData,
+  writeBase: () => Promise<void>,
+): Promise<boolean> {
+  store.writer.reset(data, writeBase);
+  store.setState({ data, petEvent: undefined });
+  return saveNow(store);
 }
 
 export function startPersistence(store: AppStore): () => void {

@@ -1,34 +1,39 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { NewerFormatError } from '@/core/storage/load-data';
+import { DataHero } from '@/features/backup';
 import { Button } from '@/ui/components/button';
-import { EmptyState } from '@/ui/components/empty-state';
 import { Screen } from '@/ui/components/screen';
 import { ScrollContent } from '@/ui/components/scroll-content';
 
-export function LoadFailureScreen({
-  error,
-  onRetry,
-}: {
+interface LoadFailureScreenProps {
   error: unknown;
   onRetry: () => void;
-}): ReactElement {
+}
+
+export function LoadFailureScreen({ error, onRetry }: LoadFailureScreenProps): ReactElement {
   return (
     <Screen>
-      <ScrollContent isCentered>
-        {error instanceof NewerFormatError ? (
-          <EmptyState
+      {error instanceof NewerFormatError ? (
+        <ScrollContent isCentered>
+          <DataHero
+            mood="calm"
+            icon={CircleArrowUp}
             title="Please update Pet Do List"
             message="Your tasks were saved by a newer version of the app. They’re all still here, untouched. Update from the App Store to open them."
           />
-        ) : (
-          <EmptyState
+        </ScrollContent>
+      ) : (
+        <ScrollContent isCentered footer={<Button label="Try again" onPress={onRetry} />}>
+          <DataHero
+            mood="calm"
+            icon={LifeBuoy}
             title="Your tasks didn’t open"
             message="The phone’s storage couldn’t be read just now. Nothing was changed."
-          >
-            <Button label="Try again" onPress={onRetry} />
-          </EmptyState>
-        )}
-      </ScrollContent>
+          />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Services } from '@/core/services/services';
-import { createAppStore, type AppStore } from '@/core/store/app-store';
+import type { AppStore } from '@/core/store/app-store';
+import { openStore } from '@/core/store/open-store';
 import { startSubscribers } from '@/core/store/start-subscribers';
 
 type LoadState =
@@ -17,7 +18,7 @@ export function useStoreLoader(services: Services): LoadState {
     let stopSubscribers: (() => void) | undefined;
     async function loadStore(): Promise<void> {
       try {
-        const store = await createAppStore(services);
+        const store = await openStore(services);
         if (!isMounted) return;
         stopSubscribers?.();
         stopSubscribers = startSubscribers(store);

@@ -1,0 +1,59 @@
+import type { AppData } from './app-data';
+import { mergeSettings, type ExportedData } from './exported-data';
+import { repairLists } from './list-repair';
+import type { Timestamp } from './moment';
+import type { Vacation } from './vacation';
+
+interface RecoverableRecord {
+  id: string;
+  createdAt?: Timestamp;
+}
+
+/**
+ * The current record wins, unless it was created later than the recovered one with its key. The app
+ * then recreated it after the loss, as it does with Inbox and with letters.
+ */
+function mergeRecords<T extends RecoverableRecord>(
+  current: T[],
+  recovered: T[] | undefined,
+  getKey: (record: T) => string = (record) => record.id,
+): T[] {
+  if (!recovered) return current;
+  const recordsByKey = new Map(recovered.map((record) => [getKey(record), record]));
+  for (const record of current) {
+    const originalCreatedAt = recordsByKey.get(getKey(record))?.createdAt ?? Infinity;
+    if ((record.createdAt ?? 0) <= originalCreatedAt) recordsByKey.set(getKey(record), record);
+  }
+  return [...recordsByKey.values()];
+}
+
+/** A vacation that was started or ended after the loss takes precedence. */
+function mergeVacation(current: Vacation, recovered: Vacation): Vacation {
+  if (!current.active && current.pastPeriods.length === 0) return recovered;
+  return { ...current, pastPeriods: [...recovered.pastPeriods, ...current.pastPeriods] };
+}
+
+/** Merges the collections in `recovered` into `data`, and leaves the others as they are. */
+export function applyRecovery(
+  data: AppData,
+  recovered: Partial<ExportedData>,
+  now: Timestamp,
+): AppData {
+  const completions = mergeRecords(data.completions, recovered.completions);
+  const merged: ExportedData = {
+    lists: mergeRecords(data.lists, recovered.lists),
+    tasks: mergeRecords(data.tasks, recovered.tasks),
+    completions: recovered.completions
+      ? completions.sort((first, second) => first.completedAt - second.completedAt)
+      : completions,
+    pet: recovered.pet ?? data.pet,
+    petInteractions: mergeRecords(data.petInteractions, recovered.petInteractions),
+    journalEntries: mergeRecords(data.journalEntries, recovered.journalEntries),
+    letters: mergeRecords(data.letters, recovered.letters, (letter) => letter.weekStart),
+    vacation: recovered.vacation ? mergeVacation(data.vacation, recovered.vacation) : data.vacation,
+    settings: recovered.settings
+      ? mergeSettings(data.settings, recovered.settings, now)
+      : data.settings,
+  };
+  return repairLists({ ...data, ...merged }, now);
+}
