@@ -43,7 +43,7 @@ export function readMoment(clock: Clock): Moment {
 /** Rejects as `loadData` does. */
 export async function createAppStore(services: Services): Promise<AppStore> {
   const moment = readMoment(services.clock);
-  const loaded = await loadData(services.storage, moment);
+  const loaded = await loadData(services.storage, moment, services.files);
   const store = createStore<AppState>(() => ({
     data: loaded.data,
     moment,
