@@ -30,7 +30,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntr
         role="button"
         aria-label={[dateLabel, moodLabel ?? emoji, text].filter(Boolean).join(', ')}
         accessibilityHint="Opens the entry"
-        onPress={() => router.push({ pathname: '/entry/[id]', params: { id } })}
+        onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id } })}
         style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
       >
         <View style={[styles.tile, Boolean(emoji) && styles.moodTile]}>

@@ -27,7 +27,7 @@ export function EntryPhoto({ fileName, label }: { fileName: string; label: strin
     <PressableScale
       aria-label={label}
       accessibilityHint="Opens the photo full screen"
-      onPress={() => router.push({ pathname: '/photo', params: { fileName } })}
+      onPress={() => router.navigate({ pathname: '/photo', params: { fileName } })}
       style={styles.frame}
     >
       <Image

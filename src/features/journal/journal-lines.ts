@@ -3,13 +3,13 @@ import type { Variants } from '@/core/domain/variants';
 /** The pet's question of the day. It is also the placeholder of a new entry. */
 export const PROMPT_LINES: Variants<string> = [
   'What made you smile today?',
-  'What did you notice on your way?',
+  'What caught your eye today?',
   'What tasted good today?',
   'Who was kind to you lately?',
-  'What would you like to remember?',
+  'What’s worth remembering?',
   'What felt easy today?',
-  'What did you hear that you liked?',
-  'Where was the coziest spot today?',
+  'What sounded lovely today?',
+  'Where did you feel cozy?',
   'What surprised you a little?',
 ];
 

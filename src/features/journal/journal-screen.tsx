@@ -18,7 +18,7 @@ export function JournalScreen(): ReactElement {
   const entries = useAppState((state) => state.data.journalEntries);
 
   function openNewEntry(): void {
-    if (requireAccess(store)) router.push('/entry/new');
+    if (requireAccess(store)) router.navigate('/entry/new');
   }
 
   return (

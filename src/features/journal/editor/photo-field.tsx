@@ -14,8 +14,7 @@ import { spacing, useTheme } from '@/ui/theme';
 import { EntryPhoto } from '../entry-photo';
 import type { PhotoImportStatus } from './use-photo-import';
 
-const FAILURE_MESSAGE =
-  'That photo couldn’t be added. Your words are safe. Try again or pick another.';
+const FAILURE_MESSAGE = 'That photo couldn’t be added. Try again.';
 
 interface PhotoFieldProps {
   status: PhotoImportStatus;
