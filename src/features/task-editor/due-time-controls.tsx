@@ -7,10 +7,19 @@ import { useAppState } from '@/core/store/store-context';
 import { PickerSheet } from '@/features/pickers';
 import { ClearableRow } from './clearable-row';
 import type { ScheduleProps } from './schedule-props';
+import { SuggestedTimeChip } from './suggested-time-chip';
 
 const LAST_HOUR = 23;
 
-export function DueTimeControls({ schedule, onChange }: ScheduleProps): ReactElement {
+interface DueTimeControlsProps extends ScheduleProps {
+  canSuggest: boolean;
+}
+
+export function DueTimeControls({
+  schedule,
+  onChange,
+  canSuggest,
+}: DueTimeControlsProps): ReactElement {
   const moment = useAppState((state) => state.moment);
   const locale = useAppState((state) => state.locale);
   const [isPicking, setIsPicking] = useState(false);
@@ -25,6 +34,7 @@ export function DueTimeControls({ schedule, onChange }: ScheduleProps): ReactEle
         onPress={() => setIsPicking(true)}
         onClear={() => onChange({ ...schedule, dueTime: undefined })}
       />
+      {canSuggest ? <SuggestedTimeChip schedule={schedule} onChange={onChange} /> : null}
       {isPicking ? (
         <PickerSheet
           mode="time"

@@ -22,7 +22,7 @@ export function ScheduleField({ isCompleted }: { isCompleted: boolean }): ReactE
       <DueDateChips {...scheduleProps} />
       <RowGroup>
         <DueDateRow {...scheduleProps} />
-        <DueTimeControls {...scheduleProps} />
+        <DueTimeControls {...scheduleProps} canSuggest={!isCompleted} />
         {isCompleted ? null : (
           <RepeatControls
             {...scheduleProps}

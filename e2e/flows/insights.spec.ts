@@ -1,0 +1,35 @@
+import { expect, openApp, openTab, test } from '../support/app';
+import { getCheckbox } from '../support/task-rows';
+
+test('a tap on a bar shows its count', async ({ page }) => {
+  await openApp(page, 'typical', { path: '/insights' });
+  const chart = page.getByRole('slider', { name: /by day/ });
+  await chart.getByText('Thu').click();
+  await expect(chart.getByText('Today: 2 tasks')).toBeVisible();
+});
+
+test('a drag moves across the narrow hour bars', async ({ page }) => {
+  await openApp(page, 'typical', { path: '/insights' });
+  const chart = page.getByRole('slider', { name: /by hour/ });
+  await chart.getByText(/^12\sPM$/).hover();
+  await page.mouse.down();
+  await page.mouse.move(0, (await chart.boundingBox())?.y ?? 0, { steps: 20 });
+  await expect(chart).toHaveAttribute('aria-valuetext', /^12\sAM: 0 tasks$/);
+});
+
+test('a completion advances the progress toward 14', async ({ page }) => {
+  await openApp(page, 'few-completions', { path: '/insights' });
+  await expect(page.getByText('5 of 14')).toBeVisible();
+  await page.getByRole('button', { name: 'See today’s tasks' }).click();
+  await getCheckbox(page, 'Call the dentist').click();
+  await openTab(page, 'Insights');
+  await expect(page.getByText('6 of 14')).toBeVisible();
+});
+
+test('the suggested time becomes the due time', async ({ page }) => {
+  await openApp(page, 'typical', { path: '/task/new' });
+  const chip = page.getByRole('button', { name: /^Suggested time/ });
+  const time = (await chip.innerText()).replace('Suggested time: ', '');
+  await chip.click();
+  await expect(page.getByRole('button', { name: 'Time', exact: true })).toContainText(time);
+});
