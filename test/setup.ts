@@ -4,11 +4,7 @@ import { MONDAY_MORNING } from './builders';
 
 fc.configureGlobal({ seed: 20270111 });
 
-// The library's mock lacks `css`.
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  css: { keyframes: (keyframes: object) => keyframes },
-}));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
