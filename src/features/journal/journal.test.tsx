@@ -216,4 +216,9 @@ describe('while lapsed', () => {
     await press('New entry');
     expect(screen.queryByLabelText('Your moment')).toBeNull();
   });
+
+  it('does not open that editor from a link', async () => {
+    await renderApp({ data: buildData(LAPSED), url: '/entry/new' });
+    expect(screen.queryByLabelText('Your moment')).toBeNull();
+  });
 });

@@ -3,6 +3,7 @@ import type { EntryFields } from '@/core/domain/journal-form';
 import { selectVariant } from '@/core/domain/variants';
 import { addEntry } from '@/core/store/journal-actions';
 import { useAppStore } from '@/core/store/store-context';
+import { AccessGate } from '@/features/membership';
 import { PetFace } from '@/features/pet';
 import { useShowToast } from '@/ui/components/toast-context';
 import { playHaptic } from '@/ui/motion';
@@ -30,8 +31,10 @@ export function NewEntryScreen(): ReactElement {
   }
 
   return (
-    <ModalScreen>
-      <EntryEditor heading="New entry" initialFields={initialFields} onSave={saveEntry} />
-    </ModalScreen>
+    <AccessGate>
+      <ModalScreen>
+        <EntryEditor heading="New entry" initialFields={initialFields} onSave={saveEntry} />
+      </ModalScreen>
+    </AccessGate>
   );
 }
