@@ -14,7 +14,11 @@ it.each<[string, ReminderRecurrence, RepeatRule]>([
   ['weekends', { ...WEEKLY, weekdays: [6, 0] }, { kind: 'weekly', weekdays: [0, 6] }],
   ['daily on chosen days', { ...DAILY, weekdays: [2] }, { kind: 'weekly', weekdays: [2] }],
   ['every 2 weeks', { ...WEEKLY, interval: 2 }, { kind: 'everyN', interval: 14 }],
-  ['every other Monday', { ...WEEKLY, interval: 2, weekdays: [1] }, { kind: 'everyN', interval: 14 }],
+  [
+    'every other Monday',
+    { ...WEEKLY, interval: 2, weekdays: [1] },
+    { kind: 'everyN', interval: 14 },
+  ],
   ['every month', MONTHLY, { kind: 'monthly', dayOfMonth: 11 }],
   ['the 20th', { ...MONTHLY, daysOfMonth: [20] }, { kind: 'monthly', dayOfMonth: 20 }],
   ['the last day', { ...MONTHLY, daysOfMonth: [-1] }, { kind: 'monthly', dayOfMonth: 31 }],
