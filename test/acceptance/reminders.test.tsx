@@ -119,8 +119,17 @@ describe('during a slow import', () => {
   });
 });
 
-it('does not open while the membership has lapsed', async () => {
-  await renderApp({ data: buildData({ membership: { status: 'lapsed' } }), url: '/you' });
-  await press('Import from Reminders');
-  expect(screen).not.toHavePathname('/reminders-import');
+describe('while the membership has lapsed', () => {
+  const data = buildData({ membership: { status: 'lapsed' } });
+
+  it('opens the Paywall from the row in You', async () => {
+    await renderApp({ data, url: '/you' });
+    await press('Import from Reminders');
+    expect(screen).toHavePathname('/paywall');
+  });
+
+  it('opens the Paywall from a link', async () => {
+    await renderApp({ data, url: '/reminders-import' });
+    expect(screen).toHavePathname('/paywall');
+  });
 });

@@ -71,11 +71,10 @@ describe('targets', () => {
     });
   });
 
-  it('builds the widget for iPhone on iOS 17', () => {
+  it('builds the widget for iOS 17', () => {
     expect(getReleaseSettings('PetWidgets')).toMatchObject({
       PRODUCT_BUNDLE_IDENTIFIER: 'org.example.pets.widget',
       IPHONEOS_DEPLOYMENT_TARGET: '17.0',
-      TARGETED_DEVICE_FAMILY: 1,
     });
   });
 

@@ -28,7 +28,7 @@ const HEADINGS: Record<AdjustmentKind, Heading> = {
   repeatDropped: {
     icon: Repeat,
     title: 'Repeat not kept',
-    subtitle: 'No matching repeat here, so due once.',
+    subtitle: 'Added as a one-time task.',
   },
   alertDropped: {
     icon: BellOff,
@@ -61,6 +61,7 @@ function AdjustmentRow({ kind, names }: { kind: AdjustmentKind; names: string[] 
           <Button
             isCompact
             variant="secondary"
+            style={styles.moreButton}
             label={`Show ${nextCount} more`}
             onPress={() => setVisibleCount(visibleCount + nextCount)}
           />
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md + sizes.iconTile + spacing.sm,
     paddingRight: spacing.md,
     paddingBottom: spacing.sm,
-    alignItems: 'flex-start',
     gap: spacing.xxs,
   },
+  moreButton: { alignSelf: 'flex-start' },
 });

@@ -1,7 +1,7 @@
 import type { Variants } from '@/core/domain/variants';
 
 export const INTRO_LINES: Variants<string> = [
-  'Got lists somewhere else? I’ll carry them.',
+  'More lists? I’ll carry them.',
   'I made some room for your lists.',
   'I’m very good at fetching lists.',
 ];

@@ -1,3 +1,4 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -21,8 +22,9 @@ export function ImportProgress({ lists, listIndex, onCancel }: ImportProgressPro
   const percent = Math.round((100 * (listIndex + 0.5)) / lists.length);
   return (
     <PetMessage
+      icon={ListPlus}
       title="Bringing them over"
-      message="Your tasks are added once every list is read."
+      message="They all arrive together at the end."
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
       <View

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
@@ -92,6 +93,7 @@ export function ImportSummary({ result, onChooseAgain }: ImportSummaryProps): Re
                 value={formatCount(countsByListId.get(list.id) ?? 0, 'task')}
               />
             ))}
+          <ListRow icon={ListPlus} title="Import more lists" onPress={onChooseAgain} />
         </RowGroup>
       ) : null}
     </ScrollContent>

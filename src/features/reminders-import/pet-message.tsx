@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pet } from '@/features/pet';
 import { EmptyState } from '@/ui/components/empty-state';
+import { Icon, type IconComponent } from '@/ui/components/icon';
 import { ScrollContent } from '@/ui/components/scroll-content';
 import { createStyles, radius, spacing } from '@/ui/theme';
 import { useAnnouncement } from './use-announcement';
@@ -10,6 +11,8 @@ import { usePetMood } from './use-pet-mood';
 const PET_SIZE = 168;
 
 interface PetMessageProps {
+  /** Shown as a badge beside the pet. */
+  icon: IconComponent;
   title: string;
   message: string;
   footer?: ReactNode;
@@ -17,13 +20,17 @@ interface PetMessageProps {
 }
 
 /** A whole step that consists of the pet and a centered message. */
-export function PetMessage({ title, message, footer, children }: PetMessageProps): ReactElement {
+export function PetMessage(props: PetMessageProps): ReactElement {
+  const { icon, title, message, footer, children } = props;
   const styles = useStyles();
   const mood = usePetMood();
   useAnnouncement(`${title}. ${message}`);
   const illustration = (
     <View style={styles.backdrop}>
       <Pet mood={mood} size={PET_SIZE} />
+      <View style={styles.badge}>
+        <Icon icon={icon} size={24} color="accent" />
+      </View>
     </View>
   );
   return (
@@ -37,9 +44,21 @@ export function PetMessage({ title, message, footer, children }: PetMessageProps
 
 const useStyles = createStyles(({ colors }) => ({
   backdrop: {
-    padding: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
     marginBottom: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.primaryContainer,
+  },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: -spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radius.pill,
+    borderWidth: spacing.xxs,
+    borderColor: colors.background,
+    backgroundColor: colors.accentContainer,
   },
 }));

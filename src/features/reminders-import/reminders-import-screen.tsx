@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { AccessGate } from '@/features/membership';
 import { Screen } from '@/ui/components/screen';
 import { StackHeader } from '@/ui/navigation/stack-header';
 import { ImportIntro } from './import-intro';
@@ -8,7 +9,7 @@ import { DeniedState, FailedState, LoadingState, NoListsState } from './import-s
 import { ListChooser } from './list-chooser';
 import { useImportFlow } from './use-import-flow';
 
-export function RemindersImportScreen(): ReactElement {
+function ImportSteps(): ReactElement {
   const { step, requestPermission, reloadLists, startImport } = useImportFlow();
   // Held here so that the selection survives a failed or canceled import.
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -53,5 +54,13 @@ export function RemindersImportScreen(): ReactElement {
       <StackHeader title="Import from Reminders" />
       {renderStep()}
     </Screen>
+  );
+}
+
+export function RemindersImportScreen(): ReactElement {
+  return (
+    <AccessGate>
+      <ImportSteps />
+    </AccessGate>
   );
 }
