@@ -10,6 +10,7 @@ test('names the pet, picks a time and stays on Home after a relaunch', async ({ 
   await expect(page.getByRole('button', { name: /Morning rundown, 7:15/ })).toBeVisible();
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Turn on notifications' }).click();
+  await page.getByRole('button', { name: 'Later' }).click();
   await expect(page.getByText('Mochi is calm')).toBeVisible();
   await relaunchApp(page);
   await expect(page.getByText('Mochi is calm')).toBeVisible();

@@ -14,6 +14,10 @@ test('welcome steps', async ({ page }) => {
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await captureScreen(page, 'welcome-permission');
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await captureScreen(page, 'welcome-offer');
+  await page.getByRole('button', { name: 'Start free trial' }).click();
+  await captureScreen(page, 'welcome-member');
 });
 
 test('welcome in the space above a keyboard', async ({ page, viewport }) => {

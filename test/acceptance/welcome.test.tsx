@@ -1,6 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { DAY_MS } from '@/core/domain/local-date';
+import { MONDAY_MORNING } from '@test/builders';
 import { press } from '@test/press';
 import { advanceTimers, readSavedData, relaunchApp, renderApp } from '@test/render-app';
+import { createTestServices } from '@test/test-store';
 
 async function typeName(name: string) {
   fireEvent.changeText(screen.getByLabelText('Pet name'), name);
@@ -23,6 +26,7 @@ it('check 1: a fresh install ends on Home with the named pet, calm, and no tasks
   await typeName('Mochi');
   await continueToPermission();
   await press('Turn on notifications');
+  await press('Later');
   expect(screen.getByText('Mochi is calm')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: 'Mood' })).toHaveAccessibilityValue({ now: 50 });
   expect(screen.getByText(/^Add your first task/)).toBeOnTheScreen();
@@ -32,6 +36,7 @@ it('defaults to Buddy and 08:00', async () => {
   const services = await renderApp();
   await continueToPermission();
   await press('Not now');
+  await press('Later');
   expect(await readSavedData(services)).toMatchObject({
     pet: { name: 'Buddy' },
     settings: { rundownTime: '08:00' },
@@ -45,6 +50,7 @@ it('saves the trimmed name and the picked time', async () => {
   await pickTime('06:45');
   await press('Continue');
   await press('Not now');
+  await press('Later');
   expect(await readSavedData(services)).toMatchObject({
     pet: { name: 'Mochi' },
     settings: { rundownTime: '06:45' },
@@ -99,6 +105,7 @@ it('finishes when the permission is denied', async () => {
   services.notifications.state.setState({ promptResult: 'denied' });
   await continueToPermission();
   await press('Turn on notifications');
+  await press('Later');
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
@@ -107,6 +114,7 @@ it('finishes when the permission request rejects', async () => {
   jest.spyOn(services.notifications, 'requestPermission').mockRejectedValue(new Error('Failed'));
   await continueToPermission();
   await press('Turn on notifications');
+  await press('Later');
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
@@ -114,6 +122,55 @@ it('opens Home on the launch after the flow', async () => {
   const services = await renderApp();
   await continueToPermission();
   await press('Not now');
+  await press('Later');
   await relaunchApp(services);
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+describe('the membership offer', () => {
+  async function continueToOffer() {
+    await continueToPermission();
+    await press('Not now');
+  }
+
+  it('says that "Later" gives 7 free days', async () => {
+    await renderApp();
+    await continueToOffer();
+    expect(screen.getByText(/choose Later and use everything free for 7 days/)).toBeOnTheScreen();
+  });
+
+  it('starts the trial and ends on Home', async () => {
+    const services = await renderApp();
+    await continueToOffer();
+    await press('Start free trial');
+    await press('Continue');
+    expect(screen.getByText('Buddy is calm')).toBeOnTheScreen();
+    expect((await readSavedData(services)).membership.status).toBe('trial');
+  });
+
+  it('can be left while the App Store is unreachable', async () => {
+    const services = await createTestServices();
+    services.membership.state.setState({ isUnreachable: true });
+    await renderApp({ services });
+    await continueToOffer();
+    await press('Later');
+    expect(screen.getByText('Buddy is calm')).toBeOnTheScreen();
+  });
+
+  it('acknowledges a member who reinstalled the app', async () => {
+    const services = await createTestServices();
+    services.membership.seed({ status: 'active', expiresAt: MONDAY_MORNING.now + DAY_MS });
+    await renderApp({ services });
+    await continueToOffer();
+    expect(screen.getByRole('heading', { name: 'You’re all set' })).toBeOnTheScreen();
+  });
+
+  it('promises no free days to a former member', async () => {
+    const services = await createTestServices();
+    services.membership.seed({ status: 'lapsed', expiresAt: MONDAY_MORNING.now - 30 * DAY_MS });
+    await renderApp({ services });
+    await continueToOffer();
+    expect(screen.getByText(/^Your earlier membership has ended/)).toBeOnTheScreen();
+    expect(screen.queryByText(/7 days/)).toBeNull();
+  });
 });

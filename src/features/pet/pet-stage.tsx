@@ -14,6 +14,8 @@ const MIN_HEIGHT = 88;
 const MAX_HEIGHT = 440;
 /** Below this height, the speech bubble would cover the pet's face. */
 const MIN_SCENE_HEIGHT = 240;
+/** The same limit as a fraction of the width, for a scene that is cropped at its top. */
+const MIN_SCENE_HEIGHT_RATIO = 0.66;
 const MAX_BANNER_PET_SIZE = 168;
 
 export interface PetResponse {
@@ -27,16 +29,16 @@ interface PetStageProps {
   skyTime: LocalTime;
 }
 
-/** Fills the height that its siblings leave: the scene cropped at its sides, or a short banner. */
+/** Fills the height that its siblings leave: the cropped scene, or a short banner. */
 export function PetStage({ response, skyTime }: PetStageProps): ReactElement {
   const styles = useStyles();
-  const [height, setHeight] = useState(MAX_HEIGHT);
+  const [{ width, height }, setSize] = useState({ width: 0, height: MAX_HEIGHT });
   const { speech, ...petProps } = response;
-  const sceneWidth = height * SCENE_ASPECT_RATIO;
+  const sceneWidth = Math.max(height * SCENE_ASPECT_RATIO, width);
   return (
-    <View style={styles.area} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      {height >= MIN_SCENE_HEIGHT ? (
-        <View style={[styles.frame, { maxWidth: sceneWidth }]}>
+    <View style={styles.area} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+      {height >= Math.max(MIN_SCENE_HEIGHT, width * MIN_SCENE_HEIGHT_RATIO) ? (
+        <View style={styles.frame}>
           <View style={[styles.scene, { width: sceneWidth }]}>
             <PetScene {...petProps} backdrop="meadow" time={skyTime} />
           </View>

@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RestoreFromExportLink } from '@/features/backup';
 import { Icon } from '@/ui/components/icon';
 import { TextField } from '@/ui/components/text-field';
 import { sizes, spacing, typography } from '@/ui/theme';
@@ -14,7 +15,7 @@ interface NameStepProps {
 }
 
 export function NameStep({ name, error, onChange, onSubmit }: NameStepProps): ReactElement {
-  // The description is hidden while typing, to leave room for the pet above the keyboard.
+  // The description and the link are hidden while typing, to leave room for the pet above the keyboard.
   const [isFocused, setIsFocused] = useState(false);
   return (
     <StepQuestion
@@ -47,6 +48,11 @@ export function NameStep({ name, error, onChange, onSubmit }: NameStepProps): Re
           <Icon icon={Pencil} color="textSecondary" />
         </View>
       </View>
+      {isFocused ? null : (
+        <View style={styles.link}>
+          <RestoreFromExportLink />
+        </View>
+      )}
     </StepQuestion>
   );
 }
@@ -59,6 +65,7 @@ const styles = StyleSheet.create({
     fontSize: 22,
     textAlign: 'center',
   },
+  link: { alignSelf: 'center', marginVertical: -spacing.xs },
   icon: {
     position: 'absolute',
     right: spacing.md,

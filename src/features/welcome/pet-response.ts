@@ -1,7 +1,6 @@
 import type { LocalTime } from '@/core/domain/local-date';
-import type { Mood } from '@/core/domain/mood';
 import { DEFAULT_PET_NAME, petNameInputSchema } from '@/core/domain/pet';
-import type { PetReaction } from '@/features/pet';
+import type { PetResponse } from '@/features/pet';
 import {
   EMPTY_NAME_LINE,
   getNameLine,
@@ -10,12 +9,7 @@ import {
   PERMISSION_LINE,
 } from './welcome-lines';
 
-/** What the pet shows for the current answer. A reaction's `id` changes with the answer. */
-export interface PetResponse {
-  mood: Mood;
-  speech: string;
-  reaction?: PetReaction;
-}
+// A reaction's `id` changes with the answer, so that each new answer plays it.
 
 export const PERMISSION_RESPONSE: PetResponse = {
   mood: 'glowing',

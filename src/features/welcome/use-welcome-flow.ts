@@ -11,7 +11,8 @@ import { useAppStore } from '@/core/store/store-context';
 import { playHaptic } from '@/ui/motion';
 
 export const WELCOME_STEPS = ['name', 'time', 'permission'] as const;
-export type WelcomeStep = (typeof WELCOME_STEPS)[number];
+/** The membership offer follows the numbered steps. */
+export type WelcomeStep = (typeof WELCOME_STEPS)[number] | 'offer';
 
 const nameFormSchema = z.object({ name: petNameInputSchema });
 
@@ -24,10 +25,10 @@ export interface WelcomeFlow {
   isRequestingPermission: boolean;
   setName: (name: string) => void;
   setRundownTime: (time: LocalTime) => void;
-  /** Accepts the current step's answer. On the last step it requests the permission and finishes. */
+  /** Accepts the current step's answer. On the offer it finishes the flow. */
   submitStep: () => void;
   showPreviousStep: () => void;
-  finish: () => void;
+  skipPermission: () => void;
 }
 
 /** Holds the answers until the flow finishes, so that going back keeps them. */
@@ -57,17 +58,19 @@ export function useWelcomeFlow(): WelcomeFlow {
     finishWelcome(store, name, rundownTime);
   });
 
-  async function requestPermissionAndFinish(): Promise<void> {
+  async function requestPermission(): Promise<void> {
     setIsRequestingPermission(true);
     // A failed request leaves the permission undetermined, and the You tab offers it again.
     await requestNotificationPermission(store).catch(() => undefined);
-    await finish();
+    setIsRequestingPermission(false);
+    setStep('offer');
   }
 
   const submitHandlers: Record<WelcomeStep, () => void> = {
     name: submitName,
     time: () => setStep('permission'),
-    permission: requestPermissionAndFinish,
+    permission: requestPermission,
+    offer: finish,
   };
 
   return {
@@ -79,7 +82,7 @@ export function useWelcomeFlow(): WelcomeFlow {
     setName: field.onChange,
     setRundownTime,
     submitStep: submitHandlers[step],
-    showPreviousStep: () => setStep(WELCOME_STEPS[WELCOME_STEPS.indexOf(step) - 1] ?? step),
-    finish,
+    showPreviousStep: () => setStep(step === 'permission' ? 'time' : 'name'),
+    skipPermission: () => setStep('offer'),
   };
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAppState } from '@/core/store/store-context';
 import { StorageNotice } from '@/features/backup';
+import { Paywall } from '@/features/membership';
+import { PetStage } from '@/features/pet';
 import { Button } from '@/ui/components/button';
 import { Screen } from '@/ui/components/screen';
 import { NameStep } from './name-step';
@@ -10,13 +12,26 @@ import { TimeStep } from './time-step';
 import { useWelcomeFlow, WELCOME_STEPS } from './use-welcome-flow';
 import { WelcomeHeader } from './welcome-header';
 import { WelcomeLayout } from './welcome-layout';
-import { WelcomePet } from './welcome-pet';
 
 /** The root layout's route guard replaces this screen with Home once the flow has finished. */
 export function WelcomeScreen(): ReactElement {
   const flow = useWelcomeFlow();
   const currentTime = useAppState((state) => state.moment.time);
   const { step, name, rundownTime, isRequestingPermission } = flow;
+  if (step === 'offer') {
+    return (
+      <Screen>
+        <Paywall
+          petName={name.trim()}
+          dismissControl={
+            <Button isCompact variant="secondary" label="Later" onPress={flow.submitStep} />
+          }
+          onContinue={flow.submitStep}
+        />
+      </Screen>
+    );
+  }
+
   const responses = {
     name: getNameResponse(name),
     time: getTimeResponse(rundownTime),
@@ -30,7 +45,7 @@ export function WelcomeScreen(): ReactElement {
         onBack={flow.showPreviousStep}
       >
         {step === 'permission' ? (
-          <Button isCompact variant="secondary" label="Not now" onPress={flow.finish} />
+          <Button isCompact variant="secondary" label="Not now" onPress={flow.skipPermission} />
         ) : null}
       </WelcomeHeader>
       <WelcomeLayout
@@ -43,7 +58,7 @@ export function WelcomeScreen(): ReactElement {
         }
       >
         <StorageNotice />
-        <WelcomePet
+        <PetStage
           response={responses[step]}
           skyTime={step === 'name' ? currentTime : rundownTime}
         />
