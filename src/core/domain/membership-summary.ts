@@ -31,7 +31,7 @@ export function describeMembership(
     return {
       title:
         status === 'none' ? `Your ${INTRO_ACCESS_DAYS} free days are over` : 'Membership ended',
-      detail: 'Everything is kept, to read or export any time.',
+      detail: 'Everything is kept to read or export.',
     };
   }
   const detail = `Everything works until ${formatDay(getAccessEnd(data))}.`;

@@ -4,17 +4,17 @@ import type { Offer, TrialPeriod } from '@/core/domain/offer';
 export const PLAN_NAMES = { year: 'Yearly', month: 'Monthly' } as const;
 
 export const RENEWAL_TERMS =
-  'Payment is charged to your Apple Account. The membership renews automatically unless you cancel at least 24 hours before the period or free trial ends. Manage or cancel it in the You tab or in Settings.';
+  'Renews automatically on your Apple Account unless you cancel in Settings at least a day before.';
 
 /** "2 weeks free". */
 export function formatTrial({ count, unit }: TrialPeriod): string {
   return `${formatCount(count, unit)} free`;
 }
 
-/** "2 weeks free, then $29.99 a year. Renews until you cancel." */
+/** "2 weeks free, then $29.99 a year." */
 export function describeBilling({ displayPrice, period, trial }: Offer): string {
-  const prefix = trial ? `${formatTrial(trial)}, then ` : '';
-  return `${prefix}${displayPrice} a ${period}. Renews until you cancel.`;
+  const price = `${displayPrice} a ${period}`;
+  return trial ? `${formatTrial(trial)}, then ${price}.` : `${price}, starting today.`;
 }
 
 export function getPurchaseLabel({ displayPrice, period, trial }: Offer): string {

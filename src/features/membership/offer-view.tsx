@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hasAccess, INTRO_ACCESS_DAYS } from '@/core/domain/access';
 import { describeMembership } from '@/core/domain/membership-summary';
+import type { Offer } from '@/core/domain/offer';
 import { isWelcomeDone } from '@/core/domain/settings';
 import type { AppState } from '@/core/store/app-store';
 import { useAppState } from '@/core/store/store-context';
@@ -35,6 +36,25 @@ function selectMessage({ data, moment, locale }: AppState): string {
     : 'Your earlier membership has ended. Join again to add and edit tasks.';
 }
 
+/** With no offer it is blank and keeps its height, so that nothing moves when the prices arrive. */
+function BillingTerms({ offer }: { offer?: Offer }): ReactElement {
+  return (
+    <View aria-hidden={!offer} style={!offer && styles.invisible}>
+      <AppText variant="label" isCentered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {offer ? describeBilling(offer) : '\u00A0'}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {RENEWAL_TERMS}
+      </AppText>
+    </View>
+  );
+}
+
 /** The Paywall for a user with no subscription. */
 export function OfferView({ petName }: { petName: string }): ReactElement {
   const isAsleep = useAppState(({ data, moment }) => !hasAccess(data, moment.now));
@@ -46,12 +66,7 @@ export function OfferView({ petName }: { petName: string }): ReactElement {
 
   const footer = (
     <>
-      {checkout.notice ? <Notice {...checkout.notice} /> : null}
-      {offer ? (
-        <AppText variant="caption" isCentered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {describeBilling(offer)}
-        </AppText>
-      ) : null}
+      <BillingTerms offer={offer} />
       <View>
         {offer ? (
           <Button
@@ -79,7 +94,7 @@ export function OfferView({ petName }: { petName: string }): ReactElement {
       message={message}
       footer={footer}
     >
-      <BenefitList />
+      {checkout.notice ? <Notice {...checkout.notice} /> : <BenefitList />}
       {offers ? null : <PlanCardsSkeleton />}
       {offers && !offer ? <Notice {...UNREACHABLE_NOTICE} title="Plans aren’t available" /> : null}
       {offers && offer ? (
@@ -90,9 +105,8 @@ export function OfferView({ petName }: { petName: string }): ReactElement {
           onSelect={({ productId }) => setSelectedId(productId)}
         />
       ) : null}
-      <AppText variant="caption" color="textSecondary" isCentered>
-        {RENEWAL_TERMS}
-      </AppText>
     </PaywallLayout>
   );
 }
+
+const styles = StyleSheet.create({ invisible: { opacity: 0 } });

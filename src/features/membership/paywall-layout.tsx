@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.xs,
-    gap: spacing.md,
+    gap: spacing.sm,
   },
   text: { gap: spacing.xxs },
   footer: { paddingTop: spacing.xs, paddingHorizontal: spacing.screen, gap: spacing.xs },
