@@ -63,7 +63,7 @@ export const SINGLE_COUNT_LINES: Variants<string> = [
   'One whole thing, finished! I’ve told the bees.',
 ];
 
-export const COUNT_LINES: Variants<(things: string) => string> = [
+export const COUNT_LINES = [
   (things) => `You finished ${things} this week, and I had the best seat in the house.`,
   (things) => `I counted on my paws, then counted again to be sure: ${things} done this week.`,
   (things) => `This week you finished ${things}, and each one grew a flower.`,
@@ -75,22 +75,22 @@ export const COUNT_LINES: Variants<(things: string) => string> = [
   (things) => `I’ve been saving this up for Sunday: you finished ${things}!`,
   (things) => `According to my notes, which I slept on, you finished ${things} this week.`,
   (things) => `This week you got ${things} done, and I purred about each one.`,
-];
+] satisfies Variants<(things: string) => string>;
 
-export const SINGLE_DAY_LINES: Variants<(day: string) => string> = [
+export const SINGLE_DAY_LINES = [
   (day) => `Naturally, ${day} was my favorite part of the week.`,
   (day) => `I’ve drawn a little heart around ${day}.`,
   (day) => `I’ll always think fondly of ${day}.`,
   (day) => `I now recommend ${day} to everyone I meet.`,
-];
+] satisfies Variants<(day: string) => string>;
 
-export const ONE_DAY_LINES: Variants<(day: string) => string> = [
+export const ONE_DAY_LINES = [
   (day) => `It all happened ${formatOnDay(day)}, in one lovely pounce.`,
   (day) => `You fit it all into ${day}, the way I fit into a shoebox.`,
   (day) => `You did the whole lot ${formatOnDay(day)}. I’m still catching my breath.`,
-];
+] satisfies Variants<(day: string) => string>;
 
-export const BEST_DAY_LINES: Variants<(day: string, count: number) => string> = [
+export const BEST_DAY_LINES = [
   (day, count) => `I’d say ${day} was your day, with ${count} done.`,
   (day) => `The meadow was at its fullest ${formatOnDay(day)}.`,
   (day, count) => `I’m still thinking about ${day}, when ${count} flowers came up.`,
@@ -98,16 +98,16 @@ export const BEST_DAY_LINES: Variants<(day: string, count: number) => string> = 
   (day, count) => `You finished ${count} ${formatOnDay(day)} alone, so I’ve given it a gold star.`,
   (day) => `The prize for best day goes to ${day}. The prize is a leaf.`,
   (day) => `Things really bloomed ${formatOnDay(day)}.`,
-];
+] satisfies Variants<(day: string, count: number) => string>;
 
-export const TIED_DAY_LINES: Variants<(firstDay: string, secondDay: string) => string> = [
+export const TIED_DAY_LINES = [
   (first, second) => `Best day is a tie, so ${first} and ${second} are sharing the ribbon.`,
   (first, second) => `I tried to choose between ${first} and ${second}, and fell asleep happy.`,
   (first, second) =>
     `In the race for best day, ${first} and ${second} finished whisker to whisker.`,
   (first, second) => `Both ${first} and ${second} claim to be your best day, and both are right.`,
   (first, second) => `You had two best days, ${first} and ${second}. One for each ear.`,
-];
+] satisfies Variants<(firstDay: string, secondDay: string) => string>;
 
 export const SPREAD_LINES: Variants<string> = [
   'You sprinkled your check marks across the days, like seeds.',
@@ -135,17 +135,17 @@ export const DAY_PART_LINES: Record<DayPart, Variants<string>> = {
   ],
 };
 
-export const ONLY_TASK_LINES: Variants<(title: string) => string> = [
+export const ONLY_TASK_LINES = [
   (title) => `The star of the week was “${title}” and I thought you did it beautifully.`,
   (title) => `I keep saying “${title}” to myself, followed by “done.”`,
   (title) => `The flower from “${title}” had the whole meadow to itself, and it loved that.`,
   (title) => `I’ve added “${title}” to my list of reasons to be proud of you.`,
   (title) => `I was right beside you for “${title}” and I wouldn’t have been anywhere else.`,
-];
+] satisfies Variants<(title: string) => string>;
 
 type TaskLine = (title: string, day: string) => string;
 
-export const BIGGEST_TASK_LINES: Variants<TaskLine> = [
+export const BIGGEST_TASK_LINES = [
   (title, day) =>
     `Your biggest task was “${title}” and you did it ${formatOnDay(day)}. I had to sit down.`,
   (title) => `Nothing was bigger than “${title}” and you climbed right over it.`,
@@ -154,9 +154,9 @@ export const BIGGEST_TASK_LINES: Variants<TaskLine> = [
   (title) => `I know “${title}” was the heavy one. You can put it down now.`,
   (title) => `“${title}” was the big one, and it’s done. I love that word.`,
   (title) => `I tell the story of “${title}” to anyone who sits still. It was the biggest of all.`,
-];
+] satisfies Variants<TaskLine>;
 
-export const FAVORITE_TASK_LINES: Variants<TaskLine> = [
+export const FAVORITE_TASK_LINES = [
   (title) => `I had a soft spot for “${title}” from the start.`,
   (title, day) => `When you finished “${title}” ${formatOnDay(day)}, I did a little spin.`,
   (title) => `I pressed the flower from “${title}” in a book, by sitting on the book.`,
@@ -165,9 +165,9 @@ export const FAVORITE_TASK_LINES: Variants<TaskLine> = [
   (title) => `“${title}” is done, and I hope you felt as light as I did.`,
   (title) => `I told a ladybug about “${title}” and she was speechless.`,
   (title) => `I’ve picked “${title}” as the one to be proudest of.`,
-];
+] satisfies Variants<TaskLine>;
 
-export const REPEATED_TASK_LINES: Variants<(title: string, times: string) => string> = [
+export const REPEATED_TASK_LINES = [
   (title, times) => `You came back to “${title}” ${times}, and I do love a ritual.`,
   (title, times) => `You also took care of “${title}” ${times}, without any fuss.`,
   (title, times) => `“${title}” got your attention ${times}. Lucky thing.`,
@@ -177,24 +177,24 @@ export const REPEATED_TASK_LINES: Variants<(title: string, times: string) => str
   (title, times) => `You did “${title}” ${times}, the way I return to a good sunbeam.`,
   (title, times) => `You made room for “${title}” ${times}. I call that care.`,
   (title, times) => `Our friend “${title}” was checked off ${times}.`,
-];
+] satisfies Variants<(title: string, times: string) => string>;
 
-export const JOURNAL_LINES: Variants<(moments: string) => string> = [
+export const JOURNAL_LINES = [
   (moments) => `You tucked ${moments} into your journal. I didn’t peek, but I did sit on it.`,
   (moments) => `You wrote down ${moments}, and I’m guarding the journal with my whole body.`,
   (moments) => `You gave ${moments} a home in your journal. It looks cozy in there.`,
   (moments) => `You saved ${moments} in your journal, which I think future you will like.`,
   (moments) => `I’m glad you stopped to write down ${moments}. Noticing is very catlike.`,
   (moments) => `You caught ${moments} for your journal. I’ve never even caught the moth.`,
-];
+] satisfies Variants<(moments: string) => string>;
 
-export const JOURNAL_PHOTO_LINES: Variants<(moments: string) => string> = [
+export const JOURNAL_PHOTO_LINES = [
   (moments) => `You kept ${moments} in your journal, in pictures as well as words.`,
   (moments) => `You put ${moments} in your journal, photo included. I’m available to model.`,
   (moments) => `You saved ${moments} in your journal, and even took care of the illustrations.`,
   (moments) => `You added ${moments} to your journal. I hear there’s photographic evidence.`,
   (moments) => `I’m glad you kept ${moments} in your journal, picture and all.`,
-];
+] satisfies Variants<(moments: string) => string>;
 
 export const PETTING_LINES: Variants<string> = [
   'Thank you for petting me. I haven’t washed that spot.',
