@@ -5,16 +5,22 @@ import { Icon, type IconComponent } from './icon';
 
 export type Tone = 'primary' | 'accent' | 'destructive';
 
-export function IconTile({
-  icon,
-  tone = 'primary',
-}: {
+interface IconTileProps {
   icon: IconComponent;
   tone?: Tone;
-}): ReactElement {
+  isDimmed?: boolean;
+}
+
+export function IconTile({ icon, tone = 'primary', isDimmed }: IconTileProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.tile, { backgroundColor: colors[`${tone}Container`] }]}>
+    <View
+      style={[
+        styles.tile,
+        { backgroundColor: colors[`${tone}Container`] },
+        isDimmed && styles.dimmed,
+      ]}
+    >
       <Icon icon={icon} size={18} color={tone} />
     </View>
   );
@@ -28,4 +34,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  dimmed: { opacity: 0.45 },
 });

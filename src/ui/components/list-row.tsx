@@ -22,6 +22,7 @@ export interface ListRowProps {
   isSelected?: boolean;
   /** Set to false for a row that acts at once and opens nothing. */
   hasChevron?: boolean;
+  /** The text stays legible, since the subtitle often says what enables the row. */
   isDisabled?: boolean;
 }
 
@@ -39,11 +40,12 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props;
   const styles = useStyles();
   const isOption = isSelected !== undefined;
+  const titleColor = tone === 'destructive' ? tone : 'textPrimary';
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : props.leading}
+      {icon ? <IconTile icon={icon} tone={tone} isDimmed={isDisabled} /> : props.leading}
       <View style={styles.text}>
-        <AppText variant="bodyMedium" color={tone === 'destructive' ? tone : 'textPrimary'}>
+        <AppText variant="bodyMedium" color={isDisabled ? 'textSecondary' : titleColor}>
           {title}
         </AppText>
         {subtitle ? (
@@ -66,7 +68,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
   if (!onPress) {
     return (
-      <View aria-disabled={isDisabled} style={[styles.row, isDisabled && styles.disabled]}>
+      <View aria-disabled={isDisabled} style={styles.row}>
         {content}
       </View>
     );
@@ -80,11 +82,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       accessibilityHint={subtitle}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
     </Pressable>
@@ -103,5 +101,4 @@ const useStyles = createStyles(({ colors }) => ({
   text: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
   pressed: { backgroundColor: colors.inputBackground },
-  disabled: { opacity: 0.45 },
 }));

@@ -24,6 +24,7 @@ export function SwitchRow({
       isDisabled={isDisabled}
       trailing={
         <Switch
+          testID="switch"
           aria-label={rowProps.title}
           value={isOn}
           onValueChange={onChange}
