@@ -9,7 +9,7 @@ import type { Services } from '@/core/services/services';
 import { StoreContext } from '@/core/store/store-context';
 import { LoadFailureScreen, useStoreLoader } from '@/features/launch';
 import { ToastProvider } from '@/ui/components/toast-context';
-import { FONT_ASSETS } from '@/ui/theme';
+import { FONT_ASSETS, ThemeProvider } from '@/ui/theme';
 
 /** Renders nothing, and so keeps the splash screen, until the fonts and the stored data are loaded. */
 export function AppProviders({
@@ -29,19 +29,21 @@ export function AppProviders({
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <StatusBar style="auto" />
-          {load.status === 'failed' ? (
-            <LoadFailureScreen error={load.error} onRetry={load.retry} />
-          ) : (
-            <StoreContext value={load.store}>
-              <ToastProvider>{children}</ToastProvider>
-            </StoreContext>
-          )}
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <StatusBar style="auto" />
+            {load.status === 'failed' ? (
+              <LoadFailureScreen error={load.error} onRetry={load.retry} />
+            ) : (
+              <StoreContext value={load.store}>
+                <ToastProvider>{children}</ToastProvider>
+              </StoreContext>
+            )}
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeProvider>
   );
 }

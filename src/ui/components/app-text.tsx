@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { MAX_FONT_SCALE, typography, useTheme, type ColorName, type TextVariant } from '../theme';
 
 interface AppTextProps extends TextProps {
@@ -21,11 +21,14 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        typography[variant],
+        variantStyles[variant],
         { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+        isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

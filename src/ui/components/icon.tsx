@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme, type ColorName } from '../theme';
 
 export type IconComponent = LucideIcon;
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative Lucide icon in a theme color. Import icons by path: `lucide-react-native/icons/x`. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'primary',
@@ -30,4 +30,4 @@ export function Icon({
       strokeWidth={strokeWidth}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
@@ -23,8 +24,16 @@ const darkTheme: Theme = {
   shadows: { card: '0 4px 14px rgba(0, 0, 0, 0.2)', floating: '0 8px 24px rgba(0, 0, 0, 0.45)' },
 };
 
+const ThemeContext = createContext(lightTheme);
+
+/** Subscribes to the system's color scheme once, in place of each themed component. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** Builds a style sheet once for each theme, and returns the hook that selects the current one. */
