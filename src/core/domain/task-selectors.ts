@@ -39,6 +39,16 @@ export function createPriorityComparator(today: LocalDate): TaskComparator {
   return (first, second) => comparePriority(first, second) || compareDueDate(first, second);
 }
 
+// Collections are immutable, so a change produces a new key.
+const openTasksCache = new WeakMap<readonly Task[], readonly Task[]>();
+
+/** Most stored tasks are completed, so selectors share this one pass. */
+export function selectOpenTasks(tasks: readonly Task[]): readonly Task[] {
+  const openTasks = openTasksCache.get(tasks) ?? tasks.filter((task) => task.status === 'open');
+  openTasksCache.set(tasks, openTasks);
+  return openTasks;
+}
+
 /** Whether `task` is open and its current occurrence is before `today`. */
 export function isOverdue(task: Task, today: LocalDate): boolean {
   return task.status === 'open' && (getOccurrenceDate(task, today) ?? today) < today;
@@ -46,12 +56,16 @@ export function isOverdue(task: Task, today: LocalDate): boolean {
 
 /** Open tasks whose occurrence is `today`, in Home's order. */
 export function selectTodayTasks(tasks: Task[], today: LocalDate): Task[] {
-  return tasks.filter((task) => isDueOn(task, today)).sort(compareWithinDay);
+  return selectOpenTasks(tasks)
+    .filter((task) => isDueOn(task, today))
+    .sort(compareWithinDay);
 }
 
 /** Open tasks whose occurrence is before `today`, oldest first. */
 export function selectOverdueTasks(tasks: Task[], today: LocalDate): Task[] {
-  return tasks.filter((task) => isOverdue(task, today)).sort(createDueDateComparator(today));
+  return selectOpenTasks(tasks)
+    .filter((task) => isOverdue(task, today))
+    .sort(createDueDateComparator(today));
 }
 
 /** The tasks that share the lowest effort in `tasks`, in their original order. */

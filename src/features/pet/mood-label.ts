@@ -2,7 +2,8 @@ import type { Mood } from '@/core/domain/mood';
 
 const MOOD_DESCRIPTIONS: Record<Mood, string> = {
   sleeping: 'is sleeping',
-  away: 'is on vacation too',
+  // The no-break space keeps the last word from wrapping alone.
+  away: 'is on vacation\u00a0too',
   droopy: 'is a little droopy',
   calm: 'is calm',
   happy: 'is happy',

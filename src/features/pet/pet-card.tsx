@@ -1,8 +1,17 @@
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { formatCount } from '@/core/domain/format';
 import { getMood } from '@/core/domain/mood';
 import { getDayIndex } from '@/core/domain/variants';
+import type { AppState } from '@/core/store/app-store';
 import { recordPetting } from '@/core/store/pet-actions';
 import { useAppState, useAppStore } from '@/core/store/store-context';
 import { AppText } from '@/ui/components/app-text';
@@ -22,6 +31,21 @@ function formatFlowerCount(flowerCount: number): string {
   return `${formatCount(flowerCount, 'flower')} grew today`;
 }
 
+function selectPetCardState({ data, moment, petEvent }: AppState) {
+  return {
+    name: data.pet.name,
+    mood: getMood(data, moment.now),
+    score: Math.round(data.pet.moodScore),
+    today: moment.today,
+    time: moment.time,
+    tasks: data.tasks,
+    completions: data.completions,
+    activeReturn: getActiveReturn(data.pet.lastReturn, moment.now),
+    petEvent,
+  };
+}
+type PetCardState = ReturnType<typeof selectPetCardState>;
+
 interface PetCardProps {
   /** Pass false while the card is scrolled out of view, to stop its animation. */
   isVisible?: boolean;
@@ -31,22 +55,17 @@ interface PetCardProps {
   action?: ReactNode;
 }
 
-/** The pet on Home, connected to the store. */
-export function PetCard({ isVisible = true, subtitle, action }: PetCardProps): ReactElement {
+const PetCardContent = memo(function PetCardContent({
+  state,
+  isVisible = true,
+  subtitle,
+  action,
+}: PetCardProps & { state: PetCardState }): ReactElement {
   const store = useAppStore();
-  const name = useAppState(({ data }) => data.pet.name);
-  const mood = useAppState(({ data, moment }) => getMood(data, moment.now));
-  const score = useAppState(({ data }) => Math.round(data.pet.moodScore));
-  const today = useAppState(({ moment }) => moment.today);
-  const time = useAppState(({ moment }) => moment.time);
-  const tasks = useAppState(({ data }) => data.tasks);
-  const completions = useAppState(({ data }) => data.completions);
-  const activeReturn = useAppState(({ data, moment }) =>
-    getActiveReturn(data.pet.lastReturn, moment.now),
-  );
+  const { name, mood, score, today, time, tasks, completions, activeReturn, petEvent } = state;
   const flowers = useMemo(() => selectFlowers(completions, today), [completions, today]);
   const listStatus = useMemo(() => getListStatus(tasks, today), [tasks, today]);
-  const { reaction, recentEvent, eventCount } = usePetReaction(activeReturn?.greetedAt);
+  const { reaction, recentEvent, eventCount } = usePetReaction(petEvent, activeReturn?.greetedAt);
 
   const speechState = {
     mood,
@@ -97,6 +116,12 @@ export function PetCard({ isVisible = true, subtitle, action }: PetCardProps): R
       </View>
     </Card>
   );
+});
+
+/** The pet on Home. It updates after the frame that responds to a tap, and adds nothing to it. */
+export function PetCard(props: PetCardProps): ReactElement {
+  const state = useDeferredValue(useAppState(useShallow(selectPetCardState)));
+  return <PetCardContent {...props} state={state} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { LocalTime } from '@/core/domain/local-date';
+import { Deferred } from '@/ui/components/deferred';
 import { FadeIn } from '@/ui/motion';
 import type { Flower } from './art/flowers';
 import {
@@ -37,7 +38,8 @@ interface PetSceneProps extends Omit<PetProps, 'size'> {
   pressLabel?: string;
 }
 
-const SceneContent = memo(function SceneContent({
+/** The pet under the sky of `time`. It is 4:3, as wide as its parent, and has square corners. */
+export function PetScene({
   backdrop,
   time,
   speech,
@@ -67,7 +69,9 @@ const SceneContent = memo(function SceneContent({
               </FadeIn>
             )}
           </TempoContext>
-          <FlowerBed flowers={flowers} />
+          <Deferred>
+            <FlowerBed flowers={flowers} />
+          </Deferred>
         </View>
         <View style={styles.petBox}>
           <Pet {...petProps} size="100%" isAnimated={isAnimated} />
@@ -83,12 +87,6 @@ const SceneContent = memo(function SceneContent({
       </View>
     </View>
   );
-});
-
-/** The pet under the sky of `time`. It is 4:3, as wide as its parent, and has square corners. */
-export function PetScene(props: PetSceneProps): ReactElement {
-  // The scene updates after the frame that responds to a tap, so it adds nothing to that frame.
-  return <SceneContent {...useDeferredValue(props)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import type { Mood } from '@/core/domain/mood';
+import { Deferred } from '@/ui/components/deferred';
 import { PET_FRAME } from './art/pet-drawings';
 import { MOOD_MARK_LAYERS, PET_LAYER } from './art/pet-layers';
 import { getTempo } from './art/pose';
@@ -22,7 +23,10 @@ export interface PetProps {
   isAnimated?: boolean;
 }
 
-/** The whole pet. It is decorative, and needs neither the store nor a navigator. */
+/**
+ * The whole pet. It is decorative, and needs neither the store nor a navigator. Its many layers
+ * mount after the screen's first frame.
+ */
 export function Pet({ mood, score, size, reaction, isAnimated = true }: PetProps): ReactElement {
   const isActive = useIsScreenFocused() && isAnimated;
   const pose = usePose({ mood, score, reaction, isActive });
@@ -30,8 +34,10 @@ export function Pet({ mood, score, size, reaction, isAnimated = true }: PetProps
   return (
     <View aria-hidden style={[styles.pet, { width: size, height: size }]}>
       <TempoContext value={isActive ? getTempo(mood, score) : 0}>
-        <LayerView layer={PET_LAYER} frame={PET_FRAME} pose={pose} />
-        {markLayer && <LayerView key={mood} layer={markLayer} frame={PET_FRAME} />}
+        <Deferred>
+          <LayerView layer={PET_LAYER} frame={PET_FRAME} pose={pose} />
+          {markLayer && <LayerView key={mood} layer={markLayer} frame={PET_FRAME} />}
+        </Deferred>
       </TempoContext>
       {reaction && <ReactionParticles key={reaction.id} reaction={reaction} isActive={isActive} />}
     </View>

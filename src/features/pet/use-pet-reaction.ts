@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import type { PetEvent } from '@/core/store/app-store';
-import { useAppState } from '@/core/store/store-context';
 import type { PetReaction } from './motion/reactions';
 
 const SPEECH_TIMEOUT_MS = 4000;
@@ -18,9 +17,11 @@ function createGreeting(greetedAt: number): PetReaction {
   return { id: `greeting-${greetedAt}`, kind: 'greeting' };
 }
 
-/** Follows `petEvent` and the current greeting. An event from before mount is ignored. */
-export function usePetReaction(greetedAt: number | undefined): ReactionState {
-  const event = useAppState((state) => state.petEvent);
+/** Follows the store's latest `event` and the current greeting. An event from before mount is ignored. */
+export function usePetReaction(
+  event: PetEvent | undefined,
+  greetedAt: number | undefined,
+): ReactionState {
   const [seen, setSeen] = useState<{ event?: PetEvent; greetedAt?: number }>({ event });
   const [state, setState] = useState<ReactionState>({ eventCount: 0 });
 

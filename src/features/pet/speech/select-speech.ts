@@ -3,6 +3,7 @@ import type { Timestamp } from '@/core/domain/moment';
 import type { Mood } from '@/core/domain/mood';
 import type { PetReturn } from '@/core/domain/pet';
 import type { Task } from '@/core/domain/task';
+import { selectOpenTasks } from '@/core/domain/task-selectors';
 import { selectVariant, type Variants } from '@/core/domain/variants';
 import type { PetEvent } from '@/core/store/app-store';
 import type { DayPeriod } from '../art/palette';
@@ -26,7 +27,7 @@ export interface SpeechState {
 }
 
 export function getListStatus(tasks: readonly Task[], today: LocalDate): ListStatus {
-  const openTasks = tasks.filter((task) => task.status === 'open');
+  const openTasks = selectOpenTasks(tasks);
   if (openTasks.some(({ dueDate }) => dueDate !== undefined && dueDate <= today)) return 'due';
   return openTasks.length > 0 ? 'later' : 'empty';
 }
