@@ -5,6 +5,7 @@ import { createEmptyTaskForm, toTaskFields } from '@/core/domain/task-form';
 import { INBOX_ID } from '@/core/domain/task-list';
 import { useAppStore } from '@/core/store/store-context';
 import { addTask } from '@/core/store/task-actions';
+import { AccessGate } from '@/features/membership';
 import { ModalScreen } from '@/ui/navigation/modal-screen';
 import { TaskEditor } from './task-editor';
 
@@ -15,12 +16,14 @@ export function NewTaskScreen(): ReactElement {
     createEmptyTaskForm(findRecord(store.getState().data.lists, listId)?.id ?? INBOX_ID),
   );
   return (
-    <ModalScreen>
-      <TaskEditor
-        heading="New task"
-        initialValues={initialValues}
-        onSave={(values) => addTask(store, toTaskFields(values)) !== undefined}
-      />
-    </ModalScreen>
+    <AccessGate>
+      <ModalScreen>
+        <TaskEditor
+          heading="New task"
+          initialValues={initialValues}
+          onSave={(values) => addTask(store, toTaskFields(values)) !== undefined}
+        />
+      </ModalScreen>
+    </AccessGate>
   );
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import type { AppData } from '@/core/domain/app-data';
+import { DAY_MS } from '@/core/domain/local-date';
 import type { Task } from '@/core/domain/task';
 import { createInbox } from '@/core/domain/task-list';
 import type { FakeServices } from '@dev/fake-services';
@@ -95,9 +96,10 @@ describe('a new task', () => {
     expect((await readSavedData(services)).tasks).toHaveLength(1);
   });
 
-  it('stays in the editor when the save is refused', async () => {
-    await openNewTask({ membership: { status: 'lapsed', expiresAt: 0 } });
+  it('stays in the editor when access ends before the save', async () => {
+    await openNewTask();
     await typeText('Title', 'Call Grandma');
+    jest.setSystemTime(Date.now() + 1000 * DAY_MS);
     await press('Save');
     expect(screen.getByLabelText('Title', { includeHiddenElements: true })).toHaveDisplayValue(
       'Call Grandma',

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { getChangedFields, taskFormSchema, type TaskFormValues } from '@/core/domain/task-form';
+import { Deferred } from '@/ui/components/deferred';
 import { ScrollContent } from '@/ui/components/scroll-content';
 import { playHaptic } from '@/ui/motion';
 import { EditorHeader } from '@/ui/navigation/editor-header';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
 import { DeleteTaskButton } from './delete-task-button';
-import { EffortField, PriorityField } from './level-fields';
-import { ListField } from './list-field';
-import { ScheduleField } from './schedule-field';
+import { DetailFields } from './detail-fields';
 import { TitleAndNotesFields } from './title-and-notes-fields';
 
 interface TaskEditorProps {
@@ -50,16 +49,16 @@ export function TaskEditor(props: TaskEditorProps): ReactElement {
       <EditorHeader title={heading} onSave={submitForm} />
       <ScrollContent>
         <TitleAndNotesFields shouldFocusTitle={initialValues.title === ''} />
-        <ScheduleField isCompleted={isCompleted} />
-        <ListField />
-        <PriorityField />
-        <EffortField />
-        {onDelete ? (
-          <DeleteTaskButton
-            isRepeating={initialValues.schedule.repeatKind !== 'none'}
-            onConfirm={() => commitAndClose(onDelete)}
-          />
-        ) : null}
+        {/* The modal slides up, so these fields are off screen in its first frame. */}
+        <Deferred>
+          <DetailFields isCompleted={isCompleted} />
+          {onDelete ? (
+            <DeleteTaskButton
+              isRepeating={initialValues.schedule.repeatKind !== 'none'}
+              onConfirm={() => commitAndClose(onDelete)}
+            />
+          ) : null}
+        </Deferred>
       </ScrollContent>
       {discardSheet}
     </FormProvider>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/core/domain/task';
@@ -10,7 +10,7 @@ import { createStyles, MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from
 /** A longer title uses a smaller type size. */
 const MAX_LARGE_TITLE_LENGTH = 60;
 
-export function TitleAndNotesFields({
+export const TitleAndNotesFields = memo(function TitleAndNotesFields({
   shouldFocusTitle,
 }: {
   shouldFocusTitle: boolean;
@@ -62,7 +62,7 @@ export function TitleAndNotesFields({
       />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   fields: { paddingTop: spacing.sm, gap: spacing.xs },
