@@ -34,8 +34,9 @@ export function normalizeSearchText(text: string): string {
 const searchTextCache = new WeakMap<Task, string>();
 
 function getSearchText(task: Task): string {
-  const text =
-    searchTextCache.get(task) ?? normalizeSearchText(`${task.title}\n${task.notes ?? ''}`);
+  const cachedText = searchTextCache.get(task);
+  if (cachedText !== undefined) return cachedText;
+  const text = normalizeSearchText(`${task.title}\n${task.notes ?? ''}`);
   searchTextCache.set(task, text);
   return text;
 }

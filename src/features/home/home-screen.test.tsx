@@ -151,6 +151,7 @@ describe('From earlier', () => {
   it('moves every task to today, including those not shown', async () => {
     await renderHome(buildTasks(7, '2027-01-08'));
     pressButton('Move to today');
+    await waitForRowExit();
     expect(screen.getByText('7 left')).toBeOnTheScreen();
   });
 

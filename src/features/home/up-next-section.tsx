@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import { selectTodayTasks } from '@/core/domain/task-selectors';
@@ -34,11 +34,14 @@ export const UpNextSection = memo(function UpNextSection({
   const rows = buildRowItems(todayTasks.slice(0, UP_NEXT_ROW_LIMIT), { hasTrailingRow: true });
 
   // A task that sorts past the limit does not appear beside the field.
-  function confirmDistantTask(taskId: string): void {
-    const currentTasks = selectTodayTasks(store.getState().data.tasks, today);
-    const index = currentTasks.findIndex(({ id }) => id === taskId);
-    if (index >= UP_NEXT_ROW_LIMIT) showToast({ message: 'Task added · Also today' });
-  }
+  const confirmDistantTask = useCallback(
+    (taskId: string) => {
+      const currentTasks = selectTodayTasks(store.getState().data.tasks, today);
+      const index = currentTasks.findIndex(({ id }) => id === taskId);
+      if (index >= UP_NEXT_ROW_LIMIT) showToast({ message: 'Task added · Also today' });
+    },
+    [store, showToast, today],
+  );
 
   return (
     <>

@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 import { Chip } from '@/ui/components/chip';
 import { FieldError } from '@/ui/components/field-error';
@@ -23,7 +23,7 @@ import { useQuickAdd, type QuickAddOptions } from './use-quick-add';
 const LEADING_WIDTH = 56;
 
 /** A borderless row for the inside of a card. Return adds the task and keeps the keyboard open. */
-export function QuickAdd(props: QuickAddOptions): ReactElement {
+export const QuickAdd = memo(function QuickAdd(props: QuickAddOptions): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
@@ -84,7 +84,7 @@ export function QuickAdd(props: QuickAddOptions): ReactElement {
       ) : null}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: sizes.row, paddingRight: spacing.xs, flexDirection: 'row' },

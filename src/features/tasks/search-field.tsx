@@ -1,6 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import { memo, startTransition, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/components/icon';
 import { IconButton } from '@/ui/components/icon-button';
@@ -8,19 +8,26 @@ import { TextField } from '@/ui/components/text-field';
 import { sizes, spacing } from '@/ui/theme';
 
 interface SearchFieldProps {
-  query: string;
-  onChange: (query: string) => void;
+  /** Called with the trimmed text in a transition, so that the results never delay typing. */
+  onSearch: (query: string) => void;
 }
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
+export const SearchField = memo(function SearchField({ onSearch }: SearchFieldProps): ReactElement {
+  const [text, setText] = useState('');
+
+  function changeText(value: string): void {
+    setText(value);
+    startTransition(() => onSearch(value.trim()));
+  }
+
   return (
     <View>
       <TextField
         label="Search tasks"
         isLabelHidden
         placeholder="Search tasks"
-        value={query}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -29,14 +36,14 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
       <View style={[styles.accessory, styles.icon]}>
         <Icon icon={Search} size={18} color="textSecondary" />
       </View>
-      {query ? (
+      {text ? (
         <View style={[styles.accessory, styles.clearButton]}>
-          <IconButton icon={CircleX} label="Clear search" isPlain onPress={() => onChange('')} />
+          <IconButton icon={CircleX} label="Clear search" isPlain onPress={() => changeText('')} />
         </View>
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {

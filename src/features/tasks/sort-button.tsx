@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactElement } from 'react';
+import { memo, startTransition, useState, type ReactElement } from 'react';
 import { IconButton } from '@/ui/components/icon-button';
 import { ListRow } from '@/ui/components/list-row';
 import { RowGroup } from '@/ui/components/row-group';
@@ -18,12 +18,16 @@ interface SortButtonProps {
   onChange: (order: SortOrder) => void;
 }
 
-export function SortButton({ order, onChange }: SortButtonProps): ReactElement {
+export const SortButton = memo(function SortButton({
+  order,
+  onChange,
+}: SortButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectOrder(value: SortOrder): void {
     setIsOpen(false);
-    onChange(value);
+    // The sheet starts to close before the list replaces its rows.
+    startTransition(() => onChange(value));
   }
 
   return (
@@ -45,4 +49,4 @@ export function SortButton({ order, onChange }: SortButtonProps): ReactElement {
       ) : null}
     </>
   );
-}
+});

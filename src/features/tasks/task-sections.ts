@@ -2,7 +2,11 @@ import type { CompletedEntry } from '@/core/domain/completed-entries';
 import { formatRelativeDate, type Locale } from '@/core/domain/format';
 import { addDays, type LocalDate } from '@/core/domain/local-date';
 import { getOccurrenceDate, type Task } from '@/core/domain/task';
-import { createDueDateComparator, createPriorityComparator } from '@/core/domain/task-selectors';
+import {
+  createDueDateComparator,
+  createPriorityComparator,
+  selectOpenTasks,
+} from '@/core/domain/task-selectors';
 import { buildRowItems, type TaskItem } from './rows/task-items';
 import { PRIORITY_LABELS } from './task-labels';
 
@@ -64,7 +68,7 @@ function buildPriorityItems(tasks: Task[]): TaskItem[] {
 
 export function selectSortedOpenTasks(tasks: Task[], order: SortOrder, today: LocalDate): Task[] {
   const createComparator = order === 'dueDate' ? createDueDateComparator : createPriorityComparator;
-  return tasks.filter((task) => task.status === 'open').sort(createComparator(today));
+  return [...selectOpenTasks(tasks)].sort(createComparator(today));
 }
 
 /** `tasks` must already be sorted by `order`. */

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router, type Href } from 'expo-router';
 import FolderCog from 'lucide-react-native/icons/folder-cog';
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import { findRecord } from '@/core/domain/records';
@@ -41,10 +41,9 @@ function TasksContent(): ReactElement {
   const [filter, setFilter] = useTaskFilter();
   const [order, setOrder] = useState<SortOrder>('dueDate');
   const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query.trim());
-  const { items, matchCount, loadNextPage } = useTaskItems(filter, order, appliedQuery);
+  const { items, matchCount, loadNextPage } = useTaskItems(filter, order, query);
 
-  const isSearching = appliedQuery !== '';
+  const isSearching = query !== '';
   const isCompleted = filter.kind === 'completed';
   const listId = filter.kind === 'list' ? filter.listId : undefined;
   const statusLabel = isCompleted ? 'completed' : 'open';
@@ -55,10 +54,13 @@ function TasksContent(): ReactElement {
   }
 
   // An undated task joins the last section, which is usually off screen.
-  function confirmUndatedTask(taskId: string): void {
-    const task = findRecord(store.getState().data.tasks, taskId);
-    if (!task?.dueDate) showToast({ message: 'Task added · Anytime' });
-  }
+  const confirmUndatedTask = useCallback(
+    (taskId: string) => {
+      const task = findRecord(store.getState().data.tasks, taskId);
+      if (!task?.dueDate) showToast({ message: 'Task added · Anytime' });
+    },
+    [store, showToast],
+  );
 
   const header = (
     <>
@@ -67,7 +69,7 @@ function TasksContent(): ReactElement {
           {isCompleted ? null : <SortButton order={order} onChange={setOrder} />}
           <IconButton icon={FolderCog} label="Manage lists" onPress={() => openEditor('/lists')} />
         </PageHeader>
-        <SearchField query={query} onChange={setQuery} />
+        <SearchField onSearch={setQuery} />
       </View>
       <ListPicker filter={filter} onChange={setFilter} />
       {/* Hidden and not unmounted, which keeps a half-typed task. */}

@@ -5,7 +5,7 @@ import { useAppStore } from '@/core/store/store-context';
 import { requireAccess } from '@/core/store/update-data';
 import { answerReview, undoReview } from '@/core/store/vacation-actions';
 import { useShowToast } from '@/ui/components/toast-context';
-import { playHaptic } from '@/ui/motion';
+import { playHaptic, runAfterFrame } from '@/ui/motion';
 import { describeReviewAnswer } from './vacation-text';
 
 interface ReviewSubmit {
@@ -36,12 +36,9 @@ export function useReviewSubmit(): ReviewSubmit {
       const message = describeReviewAnswer(answer);
       showToast({ message, action: { label: 'Undo', onPress: undoAnswer } });
     }
-    // The first callback runs before the toast's frame is drawn, and the second after it.
-    requestAnimationFrame(() =>
-      requestAnimationFrame(() => {
-        previousDueDatesRef.current = answerReview(store, answer);
-      }),
-    );
+    runAfterFrame(() => {
+      previousDueDatesRef.current = answerReview(store, answer);
+    });
   }
 
   return { isSubmitted, submitAnswer };

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { Icon } from '@/ui/components/icon';
@@ -30,7 +30,7 @@ interface CheckCircleProps {
   onPress?: () => void;
 }
 
-export function CheckCircle(props: CheckCircleProps): ReactElement {
+export const CheckCircle = memo(function CheckCircle(props: CheckCircleProps): ReactElement {
   const { label, isChecked, isJustChecked, isLocked, onPress } = props;
   const styles = useStyles();
   const isMotionReduced = useIsMotionReduced();
@@ -64,7 +64,7 @@ export function CheckCircle(props: CheckCircleProps): ReactElement {
       }
     </Pressable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   target: {

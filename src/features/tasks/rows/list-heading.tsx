@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '@/ui/components/section-header';
 import { spacing } from '@/ui/theme';
@@ -10,7 +10,11 @@ export interface ListHeadingProps {
   control?: ReactElement;
 }
 
-export function ListHeading({ title, detail, control }: ListHeadingProps): ReactElement {
+export const ListHeading = memo(function ListHeading({
+  title,
+  detail,
+  control,
+}: ListHeadingProps): ReactElement {
   const isStacked = useWindowDimensions().fontScale > 1;
   return (
     <View style={styles.heading}>
@@ -20,7 +24,7 @@ export function ListHeading({ title, detail, control }: ListHeadingProps): React
       {isStacked && control ? <View style={styles.stackedControl}>{control}</View> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 10, paddingBottom: 2, paddingHorizontal: spacing.screen },

@@ -6,6 +6,7 @@ import type { LocalDate } from '@/core/domain/local-date';
 import type { Task } from '@/core/domain/task';
 import type { TaskList } from '@/core/domain/task-list';
 import type { AppState, AppStore } from '@/core/store/app-store';
+import { runAfterFrame } from '@/ui/motion';
 
 /** How long a row shows its new check state before it starts to leave. */
 export const TOGGLED_DURATION_MS = 600;
@@ -42,6 +43,8 @@ export interface RowsStore extends StoreApi<RowsState> {
    * updated. Does nothing for a row that is already in a transition.
    */
   runRowAction: <T>(rowKey: string, transition: RowTransition, action: () => T) => T | undefined;
+  /** Runs `action`, which can replace every row, and updates the snapshot after the next frame. */
+  runListAction: <T>(action: () => T) => T;
 }
 
 function selectSnapshot({ data, moment, locale }: AppState): Snapshot {
@@ -55,7 +58,7 @@ export function createRowsStore(appStore: AppStore): RowsStore {
     transitions: new Map(),
   }));
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let isRunningRowAction = false;
+  let isRunningOwnAction = false;
 
   function updateSnapshot(): void {
     clearTimeout(timer);
@@ -79,12 +82,22 @@ export function createRowsStore(appStore: AppStore): RowsStore {
     timer = setTimeout(updateSnapshot, LEAVING_DURATION_MS);
   }
 
+  /** Runs `action` without updating the snapshot. */
+  function runOwnAction<T>(action: () => T): T {
+    isRunningOwnAction = true;
+    try {
+      return action();
+    } finally {
+      isRunningOwnAction = false;
+    }
+  }
+
   return {
     ...store,
     connect() {
       updateSnapshot();
       return appStore.subscribe((state, previousState) => {
-        if (isRunningRowAction) return;
+        if (isRunningOwnAction) return;
         if (!shallow(selectSnapshot(state), selectSnapshot(previousState))) updateSnapshot();
       });
     },
@@ -92,13 +105,7 @@ export function createRowsStore(appStore: AppStore): RowsStore {
       const { transitions } = store.getState();
       if (transitions.has(rowKey)) return undefined;
 
-      isRunningRowAction = true;
-      let result;
-      try {
-        result = action();
-      } finally {
-        isRunningRowAction = false;
-      }
+      const result = runOwnAction(action);
       if (!result) {
         // A refused action can still advance the date.
         updateSnapshot();
@@ -110,6 +117,10 @@ export function createRowsStore(appStore: AppStore): RowsStore {
       if (transition === 'toggled') timer = setTimeout(startLeaving, TOGGLED_DURATION_MS);
       else startLeaving();
       return result;
+    },
+    runListAction(action) {
+      runAfterFrame(updateSnapshot);
+      return runOwnAction(action);
     },
   };
 }

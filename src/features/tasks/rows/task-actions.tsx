@@ -48,7 +48,8 @@ export function createTaskActions(
   }
 
   function changeDueDates(tasks: Task[], date: LocalDate, messagePrefix: string): void {
-    const previousDates = rescheduleTasks(appStore, new Map(tasks.map(({ id }) => [id, date])));
+    const dueDates = new Map(tasks.map(({ id }) => [id, date]));
+    const previousDates = rowsStore.runListAction(() => rescheduleTasks(appStore, dueDates));
     if (!previousDates) return;
     const { moment, locale } = appStore.getState();
     showUndoToast(
@@ -60,7 +61,8 @@ export function createTaskActions(
 
   return {
     openEditor(task) {
-      if (requireAccess(appStore)) router.push(`/task/${encodeURIComponent(task.id)}`);
+      // Not gated: only the editor shows a task's notes, and its Save and Delete are gated.
+      router.push(`/task/${encodeURIComponent(task.id)}`);
     },
     openMenu(task) {
       if (!requireAccess(appStore)) return;

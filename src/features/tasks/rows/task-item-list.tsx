@@ -14,6 +14,8 @@ import { TaskRow } from './task-row';
 
 /** Room at the end of the list for the toast, or for the floating button. */
 const END_CLEARANCE = 68;
+/** How far beyond the viewport rows are mounted. */
+const DRAW_DISTANCE = 250;
 /** The default anchors the viewport to a row, which makes it jump when that row moves. */
 const NO_SCROLL_ANCHOR = { disabled: true };
 
@@ -73,6 +75,7 @@ export function TaskItemList({
       {...props}
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}

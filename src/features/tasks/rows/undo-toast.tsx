@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { UNDO_TIMEOUT_MS } from '@/core/domain/completion';
 import type { Task } from '@/core/domain/task';
@@ -6,6 +6,7 @@ import { selectVariant } from '@/core/domain/variants';
 import type { AppStore } from '@/core/store/app-store';
 import { reopenTask } from '@/core/store/task-actions';
 import { PetFace, type PetReaction } from '@/features/pet';
+import { Deferred } from '@/ui/components/deferred';
 import type { Toast } from '@/ui/components/toast-context';
 import { COMPLETION_LINES } from './completion-lines';
 
@@ -13,10 +14,11 @@ const PET_FACE_SIZE = 40;
 
 /** Mounts the face's SVG after the frame that responds to the tap, while the toast is still faint. */
 function DeferredPetFace({ reaction }: { reaction: PetReaction }): ReactElement {
-  const isReady = useDeferredValue(true, false);
   return (
     <View style={{ width: PET_FACE_SIZE, height: PET_FACE_SIZE }}>
-      {isReady ? <PetFace size={PET_FACE_SIZE} reaction={reaction} /> : null}
+      <Deferred>
+        <PetFace size={PET_FACE_SIZE} reaction={reaction} />
+      </Deferred>
     </View>
   );
 }
