@@ -4,8 +4,11 @@ import { getCheckbox } from '../support/task-rows';
 test('a tap on a bar shows its count', async ({ page }) => {
   await openApp(page, 'typical', { path: '/insights' });
   const chart = page.getByRole('slider', { name: /by day/ });
-  await chart.getByText('Thu').click();
-  await expect(chart.getByText('Today: 2 tasks')).toBeVisible();
+  // The browser reports the chart's width some time after the first frame.
+  await expect(async () => {
+    await chart.getByText('Thu').click();
+    await expect(chart.getByText('Today: 2 tasks')).toBeVisible({ timeout: 500 });
+  }).toPass();
 });
 
 test('a drag moves across the narrow hour bars', async ({ page }) => {

@@ -11,7 +11,8 @@ for (const scenario of ['empty', 'few-completions', 'typical', 'large-dataset'] 
 
 test('insights, a selected bar and the observations', async ({ page }) => {
   await openApp(page, 'typical', { path: '/insights' });
-  await page.getByRole('slider', { name: /by hour/ }).click({ position: { x: 122, y: 100 } });
+  const chart = page.getByRole('slider', { name: /by hour/ });
+  await chart.getByText(/^6\sPM$/).click({ position: { x: 5, y: 5 }, delay: 300 });
   await captureScreen(page, 'insights-selected');
   await scrollList(page, 2000);
   await captureScreen(page, 'insights-observations');

@@ -39,14 +39,16 @@ function AxisLabel({ text, isCentered }: { text: string; isCentered?: boolean })
 /** A tap, a hold or a horizontal drag shows a bar's value. VoiceOver steps through the bars. */
 export function BarChart({ summary, bars, axisLabels, cornerRadius }: BarChartProps): ReactElement {
   const styles = useStyles();
-  const [plotWidth, setPlotWidth] = useState(1);
+  const [plotWidth, setPlotWidth] = useState<number>();
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const ticks = getTicks(Math.max(...bars.map(({ count }) => count)));
+  const hasLabelPerBar = axisLabels.length === bars.length;
   const selectedBar = selectedIndex === undefined ? undefined : bars[selectedIndex];
   const valueText =
     selectedBar && `${selectedBar.label}: ${formatCount(selectedBar.count, 'task')}`;
 
   function selectBarAt({ x }: { x: number }): void {
+    if (!plotWidth) return;
     const index = getBarIndex(x, plotWidth, bars.length);
     if (index === selectedIndex) return;
     playHaptic('selection');
@@ -81,7 +83,7 @@ export function BarChart({ summary, bars, axisLabels, cornerRadius }: BarChartPr
     >
       <View style={styles.readout}>
         {selectedIndex === undefined ? (
-          <AxisLabel text="Tasks finished · touch a bar for its count" />
+          <AxisLabel text="Tasks finished" />
         ) : (
           <>
             {/* The two spacers move the value toward its bar and keep it inside the card. */}
@@ -109,13 +111,14 @@ export function BarChart({ summary, bars, axisLabels, cornerRadius }: BarChartPr
             <BarPlot
               bars={bars}
               ticks={ticks}
+              rangeCount={hasLabelPerBar ? 0 : axisLabels.length}
               cornerRadius={cornerRadius}
               selectedIndex={selectedIndex}
             />
             <View style={styles.horizontalAxis}>
               {axisLabels.map((label) => (
                 <View key={label} style={styles.horizontalLabel}>
-                  <AxisLabel text={label} isCentered={axisLabels.length === bars.length} />
+                  <AxisLabel text={label} isCentered={hasLabelPerBar} />
                 </View>
               ))}
             </View>
@@ -133,7 +136,7 @@ export function BarChart({ summary, bars, axisLabels, cornerRadius }: BarChartPr
 
 const useStyles = createStyles(({ colors }) => ({
   chart: { gap: 2 },
-  readout: { height: 28, flexDirection: 'row', alignItems: 'center' },
+  readout: { minHeight: 28, flexDirection: 'row', alignItems: 'center' },
   value: {
     paddingHorizontal: 10,
     paddingVertical: 2,
@@ -141,7 +144,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
   },
   body: { flexDirection: 'row', gap: spacing.xs },
-  plot: { flex: 1, gap: 6 },
+  plot: { flex: 1, gap: 2 },
   horizontalAxis: { flexDirection: 'row' },
   horizontalLabel: { flex: 1 },
   // Extends half a label beyond the outer grid lines, which centers each label on its line.

@@ -7,7 +7,8 @@ export const BAR_AREA_HEIGHT = 108;
 /** Room above the tallest bar for its mark. */
 export const TOP_INSET = 14;
 const BASELINE = TOP_INSET + BAR_AREA_HEIGHT;
-export const PLOT_HEIGHT = BASELINE + 1;
+/** Vertical grid lines continue below the baseline, toward their labels. */
+const PLOT_HEIGHT = BASELINE + 6;
 const MIN_BAR_HEIGHT = 3;
 const MARK_RADIUS = 3;
 /** The share of its column that a bar fills. */
@@ -23,12 +24,15 @@ interface BarPlotProps {
   bars: Bar[];
   /** The values of the grid lines, highest first. */
   ticks: [number, ...number[]];
+  /** The number of equal ranges of bars that start with a vertical grid line. */
+  rangeCount: number;
   cornerRadius: number;
   selectedIndex: number | undefined;
 }
 
 /** Horizontal positions are percentages, so the first frame needs no measured width. */
-export function BarPlot({ bars, ticks, cornerRadius, selectedIndex }: BarPlotProps): ReactElement {
+export function BarPlot(props: BarPlotProps): ReactElement {
+  const { bars, ticks, rangeCount, cornerRadius, selectedIndex } = props;
   const { colors } = useTheme();
   const toPercent = (columnCount: number) => `${(columnCount / bars.length) * 100}%`;
   const toHeight = (count: number) => (count / ticks[0]) * BAR_AREA_HEIGHT;
@@ -51,6 +55,16 @@ export function BarPlot({ bars, ticks, cornerRadius, selectedIndex }: BarPlotPro
           y2={BASELINE - toHeight(tick) + 0.5}
           stroke={colors.separator}
           strokeDasharray={tick === 0 ? undefined : [2, 4]}
+        />
+      ))}
+      {Array.from({ length: rangeCount }, (_, index) => (
+        <Rect
+          key={index}
+          x={toPercent((index * bars.length) / rangeCount)}
+          y={TOP_INSET}
+          width={1}
+          height={PLOT_HEIGHT}
+          fill={colors.separator}
         />
       ))}
       {bars.map(({ label, count, isHighlighted }, index) => {

@@ -81,7 +81,7 @@ export function WeekCard({
   const bars = dayTotals.map(({ date, count }) => ({
     label: date === today ? 'Today' : formatDate(date, 'weekday', locale),
     count,
-    isHighlighted: date === today,
+    isHighlighted: date === today && count > 0,
   }));
   const values = bars
     .filter(({ count }) => count > 0)

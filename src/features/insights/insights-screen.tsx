@@ -17,9 +17,10 @@ export function InsightsScreen(): ReactElement {
         <PageHeader eyebrow="Your rhythm" title="Insights" />
         {insights.status === 'learning' ? <LearningCard totalCount={insights.totalCount} /> : null}
         {insights.status === 'inactive' ? <InactiveCard totalCount={insights.totalCount} /> : null}
+        {insights.status === 'ready' ? <TotalsCard insights={insights} /> : null}
+        <LettersRow />
         {insights.status === 'ready' ? (
           <>
-            <TotalsCard insights={insights} />
             <BestHoursCard insights={insights} />
             <WeekCard insights={insights} today={today} />
             {insights.observations.length > 0 ? (
@@ -27,7 +28,6 @@ export function InsightsScreen(): ReactElement {
             ) : null}
           </>
         ) : null}
-        <LettersRow />
       </ScrollContent>
     </Screen>
   );

@@ -9,7 +9,7 @@ import { AnalyticsRow } from './analytics-row';
 import { EVENT_LABELS } from './privacy-topics';
 
 const SENDING_NOTE =
-  'These totals are sent to us when you next open the app, with no name, ID, cookie or anything you wrote. Like any web request, it shows our server your IP address, language and app and system versions. Switching off erases them.';
+  'These totals are sent to us when you next open the app, with no name, ID, cookie or anything you wrote. As with any web request, our server sees your IP address, language, and app and system versions. Switching off erases what is waiting.';
 const NOT_SENDING_NOTE = 'This version of the app counts and sends nothing, even with this on.';
 
 /** The switch, and every event with the count that is waiting to be sent. */

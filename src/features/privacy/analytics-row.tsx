@@ -11,7 +11,7 @@ export function AnalyticsRow(): ReactElement {
     <SwitchRow
       icon={ChartPie}
       title="Anonymous analytics"
-      subtitle={isOn ? 'Feature counts, never your words' : 'Nothing is counted or sent'}
+      subtitle={isOn ? 'Feature counts only' : 'Nothing is sent'}
       isOn={isOn}
       onChange={(analyticsOn) => updateSettings(store, { analyticsOn })}
     />
