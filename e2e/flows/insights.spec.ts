@@ -14,9 +14,12 @@ test('a tap on a bar shows its count', async ({ page }) => {
 test('a drag moves across the narrow hour bars', async ({ page }) => {
   await openApp(page, 'typical', { path: '/insights' });
   const chart = page.getByRole('slider', { name: /by hour/ });
-  await chart.getByText(/^12\sPM$/).hover();
+  const box = await chart.boundingBox();
+  if (!box) throw new Error('The chart has no bounding box');
+  const centerY = box.y + box.height / 2;
+  await page.mouse.move(box.x + box.width / 2, centerY);
   await page.mouse.down();
-  await page.mouse.move(0, (await chart.boundingBox())?.y ?? 0, { steps: 20 });
+  await page.mouse.move(box.x + 1, centerY, { steps: 20 });
   await expect(chart).toHaveAttribute('aria-valuetext', /^12\sAM: 0 tasks$/);
 });
 

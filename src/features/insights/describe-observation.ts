@@ -3,7 +3,7 @@ import type { Observation } from '@/core/domain/insights/observations';
 import type { LocalDate } from '@/core/domain/local-date';
 import { truncateText } from '@/core/domain/text';
 import { getDayIndex, selectVariant } from '@/core/domain/variants';
-import { OBSERVATION_LINES, PART_OF_DAY_NAMES } from './insights-lines';
+import { getObservationLines, PART_OF_DAY_NAMES } from './insights-lines';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -30,7 +30,7 @@ export function describeObservation(
   today: LocalDate,
   locale: Locale,
 ): { title: string; message: string } {
-  const { title, messages } = OBSERVATION_LINES[observation.kind];
+  const { title, messages } = getObservationLines(observation.kind);
   const values = {
     count: observation.count.toLocaleString('en-US'),
     subject: formatSubject(observation, locale),

@@ -22,10 +22,12 @@ export const PART_OF_DAY_NAMES: Record<PartOfDay, string> = {
 /** `count` is always five or more, so every noun is plural. */
 type Line = (values: { count: string; subject: string }) => string;
 
-export const OBSERVATION_LINES: Record<
-  Observation['kind'],
-  { title: Line; messages: Variants<Line> }
-> = {
+interface ObservationLines {
+  title: Line;
+  messages: Variants<Line>;
+}
+
+const OBSERVATION_LINES: Record<Observation['kind'], ObservationLines> = {
   partOfDay: {
     title: ({ subject }) => `${subject} suit you`,
     messages: [
@@ -107,3 +109,7 @@ export const OBSERVATION_LINES: Record<
     ],
   },
 };
+
+export function getObservationLines(kind: Observation['kind']): ObservationLines {
+  return OBSERVATION_LINES[kind];
+}
