@@ -10,21 +10,20 @@ interface RecoverableRecord {
 }
 
 /**
- * The current record wins, unless it was created later than the recovered one with its key. The app
+ * The current record wins, unless it was created later than the recovered one with its ID. The app
  * then recreated it after the loss, as it does with Inbox and with letters.
  */
 function mergeRecords<T extends RecoverableRecord>(
   current: T[],
   recovered: T[] | undefined,
-  getKey: (record: T) => string = (record) => record.id,
 ): T[] {
   if (!recovered) return current;
-  const recordsByKey = new Map(recovered.map((record) => [getKey(record), record]));
+  const recordsById = new Map(recovered.map((record) => [record.id, record]));
   for (const record of current) {
-    const originalCreatedAt = recordsByKey.get(getKey(record))?.createdAt ?? Infinity;
-    if ((record.createdAt ?? 0) <= originalCreatedAt) recordsByKey.set(getKey(record), record);
+    const originalCreatedAt = recordsById.get(record.id)?.createdAt ?? Infinity;
+    if ((record.createdAt ?? 0) <= originalCreatedAt) recordsById.set(record.id, record);
   }
-  return [...recordsByKey.values()];
+  return [...recordsById.values()];
 }
 
 /** A vacation that was started or ended after the loss takes precedence. */
@@ -49,7 +48,7 @@ export function applyRecovery(
     pet: recovered.pet ?? data.pet,
     petInteractions: mergeRecords(data.petInteractions, recovered.petInteractions),
     journalEntries: mergeRecords(data.journalEntries, recovered.journalEntries),
-    letters: mergeRecords(data.letters, recovered.letters, (letter) => letter.weekStart),
+    letters: mergeRecords(data.letters, recovered.letters),
     vacation: recovered.vacation ? mergeVacation(data.vacation, recovered.vacation) : data.vacation,
     settings: recovered.settings
       ? mergeSettings(data.settings, recovered.settings, now)
