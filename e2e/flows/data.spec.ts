@@ -60,7 +60,7 @@ test('the welcome flow offers recovery when every key is lost', async ({ page })
 });
 
 test('the write failure banner goes away once a retry succeeds', async ({ page }) => {
-  const banner = page.getByRole('alert').getByText('Your latest changes aren’t saved yet');
+  const banner = page.getByRole('alert').getByText('Changes aren’t saved yet');
   await openApp(page, 'typical');
   await pressDevControls(page, 'Failing disk', 'Leave and return');
   await expect(banner).toBeVisible();

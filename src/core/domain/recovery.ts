@@ -13,10 +13,7 @@ interface RecoverableRecord {
  * The current record wins, unless it was created later than the recovered one with its ID. The app
  * then recreated it after the loss, as it does with Inbox and with letters.
  */
-function mergeRecords<T extends RecoverableRecord>(
-  current: T[],
-  recovered: T[] | undefined,
-): T[] {
+function mergeRecords<T extends RecoverableRecord>(current: T[], recovered: T[] | undefined): T[] {
   if (!recovered) return current;
   const recordsById = new Map(recovered.map((record) => [record.id, record]));
   for (const record of current) {

@@ -8,8 +8,9 @@ import { parseJson } from './read-collection';
 const FORMAT_NAME = 'pet-do-list-export';
 const RECORDS_PER_CHUNK = 200;
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int() });
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.unknown() });
 const envelopeSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
   exportedAt: timestampSchema,
   data: z.record(z.string(), z.unknown()),
 });
@@ -55,7 +56,8 @@ export function parseEnvelope(text: string): ExportDocument<Record<string, unkno
     throw new ExportFileError({ cause: 'truncated' });
   const header = headerSchema.safeParse(value);
   if (!header.success) throw new ExportFileError({ cause: 'foreign' });
-  if (header.data.formatVersion > FORMAT_VERSION) throw new ExportFileError({ cause: 'newer' });
+  if (Number(header.data.formatVersion) > FORMAT_VERSION)
+    throw new ExportFileError({ cause: 'newer' });
   const envelope = envelopeSchema.safeParse(value);
   if (!envelope.success) throw new ExportFileError({ cause: 'invalid', path: [] });
   return envelope.data;

@@ -55,7 +55,10 @@ function declareSize(path, size) {
 }
 
 it('gives equal data after an export, a restore and a relaunch', async () => {
-  const text = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('\ud83d', '"\\\n', '\ufeff'));
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('\ud83d', '"\\\n', '\ufeff'),
+  );
   const task = fc.record(
     { id: fc.uuid(), title: text, notes: text, repeatRule: fc.constant({ kind: 'daily' }) },
     { requiredKeys: ['id', 'title'] },
@@ -66,7 +69,9 @@ it('gives equal data after an export, a restore and a relaunch', async () => {
     fc.asyncProperty(tasks, moments, text, async (taskFields, momentFields, name) => {
       const data = buildData({
         tasks: taskFields.map(buildTask),
-        completions: taskFields.map(({ id }) => buildCompletion('2027-01-10 09:00', { taskId: id })),
+        completions: taskFields.map(({ id }) =>
+          buildCompletion('2027-01-10 09:00', { taskId: id }),
+        ),
         journalEntries: momentFields.map(([text], index) => ({
           ...buildPhotoEntry(text, `${index}.jpg`),
           id: String(index),
@@ -125,6 +130,7 @@ it.each([
   ['half of the JSON', 'truncated', () => json.slice(0, 500)],
   ['a zip with no end', 'truncated', () => zip.slice(0, -30)],
   ['format version 2', 'newer', () => editJson((document) => (document.formatVersion = 2))],
+  ['a version in quotes', 'invalid', () => editJson((document) => (document.formatVersion = '1'))],
   ['February 31', 'invalid', () => editJson(({ data }) => (data.tasks[1].dueDate = '2027-02-31'))],
   ['a repeated ID', 'invalid', () => editJson(({ data }) => data.tasks.push(data.tasks[0]))],
   ['no tasks collection', 'invalid', () => editJson(({ data }) => delete data.tasks)],
@@ -167,7 +173,10 @@ describe('what stays with the phone', () => {
 
   it('ignores a membership in the file', async () => {
     const target = await openTestStore();
-    await restoreFile(target, editJson(({ data }) => (data.membership = SOURCE_DATA.membership)));
+    await restoreFile(
+      target,
+      editJson(({ data }) => (data.membership = SOURCE_DATA.membership)),
+    );
     expect(target.getState().data.membership).toEqual({ status: 'none' });
   });
 

@@ -52,7 +52,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   badge: {
     position: 'absolute',
-    right: -spacing.sm,
+    left: -spacing.sm,
     bottom: 0,
     width: BADGE_SIZE,
     height: BADGE_SIZE,

@@ -18,6 +18,12 @@ import { FailureNotice } from './failure-notice';
 import { useDataCounts } from './use-data-counts';
 import { useJob } from './use-job';
 
+// It is brief because it covers the name field of the welcome flow.
+const COMPLETE_TOAST = { message: 'All your data was deleted.', durationMs: 2500 };
+const INCOMPLETE_TOAST = {
+  message: 'Some data isn’t deleted yet. Close and reopen the app to finish.',
+};
+
 /** The pet is left out, so that it never seems to plead. The route guard then opens the welcome flow. */
 export function DeleteDataScreen(): ReactElement {
   const store = useAppStore();
@@ -31,11 +37,7 @@ export function DeleteDataScreen(): ReactElement {
     setIsConfirming(false);
     runJob(async () => {
       const isComplete = await deleteAllData(store);
-      showToast({
-        message: isComplete
-          ? 'All your data was deleted.'
-          : 'Some data isn’t deleted yet. Close and reopen the app to finish.',
-      });
+      showToast(isComplete ? COMPLETE_TOAST : INCOMPLETE_TOAST);
     });
   }
 

@@ -73,7 +73,7 @@ export function ExportScreen(): ReactElement {
         <CountGrid
           title="On this phone"
           counts={counts}
-          footer="The file has no password, so save it somewhere private."
+          footer="It has no password, so keep it somewhere private."
         />
       </ScrollContent>
     </Screen>

@@ -17,8 +17,8 @@ const FAILURES: Record<Exclude<ExportFileFault['cause'], 'invalid'>, Failure> = 
     message: 'Look for a .json or .zip file whose name starts with “pet-do-list”.',
   },
   truncated: {
-    title: 'This file is incomplete',
-    message: 'It was cut short or edited. Get it again, or choose another export.',
+    title: 'This file is cut short or damaged',
+    message: 'Part of it is missing, or an edit broke it. Get it again, or choose another export.',
   },
   newer: {
     title: 'This export is from a newer version',
@@ -53,7 +53,7 @@ const STORAGE_FAILURE: Failure = {
 
 function describeInvalidValue([name, ...rest]: PropertyKey[]): Failure {
   const title = 'Part of this export is damaged';
-  if (name === undefined) return { title, message: 'Its date or its contents can’t be read.' };
+  if (name === undefined) return { title, message: 'Its version, date or contents can’t be read.' };
   const position = rest.map((key) => (typeof key === 'number' ? `item ${key + 1}` : String(key)));
   const detail = position.length > 0 ? ` (${position.join(', ')})` : '';
   return { title, message: `Something in your ${describeKey(name)} can’t be read${detail}.` };

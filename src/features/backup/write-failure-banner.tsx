@@ -9,7 +9,7 @@ import { Button } from '@/ui/components/button';
 import { Icon } from '@/ui/components/icon';
 import { createStyles, MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
 
-const TITLE = 'Your latest changes aren’t saved yet';
+const TITLE = 'Changes aren’t saved yet';
 
 /** Shows a banner above every screen while writes fail. The screens move down to make room. */
 export function WriteFailureBanner({ children }: { children: ReactElement }): ReactElement {
@@ -32,7 +32,7 @@ export function WriteFailureBanner({ children }: { children: ReactElement }): Re
               {TITLE}
             </AppText>
             <AppText variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              Free up some storage and keep the app open. Saving is retried every minute.
+              Free up some storage, and keep the app open until they are.
             </AppText>
           </View>
           <Button isCompact label="Retry" onPress={() => void saveNow(store)} />
