@@ -57,6 +57,8 @@ export const iosFileService: FileService = {
     return {
       size: file.size,
       read(offset, length) {
+        // An empty buffer can have a null pointer, so none is passed to or from native code.
+        if (length === 0) return new Uint8Array();
         handle.offset = offset;
         return handle.readBytes(length);
       },
@@ -67,6 +69,11 @@ export const iosFileService: FileService = {
     const file = prepareFile(directory, name);
     file.create({ overwrite: true });
     const handle = file.open(FileMode.WriteOnly);
-    return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
+    return {
+      write(bytes) {
+        if (bytes.length > 0) handle.writeBytes(bytes);
+      },
+      close: () => handle.close(),
+    };
   },
 };
