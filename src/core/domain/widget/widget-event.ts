@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import type { AppData } from '../app-data';
 import { localDateSchema } from '../local-date';
 import { createMoment, timestampSchema } from '../moment';
 
@@ -24,3 +25,11 @@ export const widgetEventSchema = z.object({
   occurrenceDate: z.optional(localDateSchema),
 });
 export type WidgetEvent = z.infer<typeof widgetEventSchema>;
+
+/**
+ * Identifies the data that a snapshot describes. "Delete all data" leads to a new welcome flow and
+ * so to a new generation, with no separate value that could be lost or saved late.
+ */
+export function getGeneration({ settings }: AppData): string | undefined {
+  return settings.welcomeDoneAt?.toString();
+}
