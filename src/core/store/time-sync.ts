@@ -1,10 +1,17 @@
 import { shallow } from 'zustand/shallow';
 import type { AppStore } from './app-store';
 import { refreshTime } from './update-data';
+import { applyPendingWidgetEvents } from './widget-events';
 
 function refreshLocale(store: AppStore): void {
   const locale = store.services.clock.getLocale();
   if (!shallow(locale, store.getState().locale)) store.setState({ locale });
+}
+
+/** Widget events come first, because they precede the decay, penalty or return that is due now. */
+function applyEventsAndRefresh(store: AppStore): void {
+  applyPendingWidgetEvents(store);
+  refreshTime(store);
 }
 
 /** Refreshes the time at launch, on foreground and on each minute tick in the foreground. */
@@ -12,15 +19,15 @@ export function startTimeSync(store: AppStore): () => void {
   const { clock, lifecycle } = store.services;
   let isInForeground = true;
 
-  refreshTime(store);
+  applyEventsAndRefresh(store);
   const unsubscribeFromClock = clock.subscribe(() => {
-    if (isInForeground) refreshTime(store);
+    if (isInForeground) applyEventsAndRefresh(store);
   });
   const unsubscribeFromLifecycle = lifecycle.subscribe((isForeground) => {
     isInForeground = isForeground;
     if (!isForeground) return;
     refreshLocale(store);
-    refreshTime(store);
+    applyEventsAndRefresh(store);
   });
   return () => {
     unsubscribeFromClock();
