@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
-import { memo, startTransition, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { IconButton } from '@/ui/components/icon-button';
 import { ListRow } from '@/ui/components/list-row';
 import { RowGroup } from '@/ui/components/row-group';
@@ -26,8 +26,7 @@ export const SortButton = memo(function SortButton({
 
   function selectOrder(value: SortOrder): void {
     setIsOpen(false);
-    // The sheet starts to close before the list replaces its rows.
-    startTransition(() => onChange(value));
+    onChange(value);
   }
 
   return (
