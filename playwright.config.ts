@@ -34,8 +34,10 @@ export default defineConfig({
         name: `screenshots-${size}-${colorScheme}`,
         testDir: 'e2e/screenshots',
         use: { viewport, colorScheme, deviceScaleFactor: 2 },
+ metadata: { isScanned: size === 'large' },
       })),
     ),
+{ name: 'screenshots-small-200-percent', testDir: 'e2e/screenshots', use: { viewport: VIEWPORTS.small, deviceScaleFactor: 2 }, metadata: { textScale: 2 } },
   ],
   webServer: {
     command: `serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${port}`,
