@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppRoot } from '@/app-root';
+import { ThemeProvider } from '@/ui/theme';
 import { startDevEnvironment, takeScenarioFromUrl, type DevEnvironment } from './dev-environment';
 import { DevPanel } from './panel/dev-panel';
 import type { ScenarioName } from './scenarios/scenarios';
@@ -23,7 +24,9 @@ export function DevRoot(): ReactElement | null {
   return (
     <View style={styles.root}>
       <AppRoot services={environment.services} />
-      <DevPanel services={environment.services} onLoadScenario={loadScenario} />
+      <ThemeProvider>
+        <DevPanel services={environment.services} onLoadScenario={loadScenario} />
+      </ThemeProvider>
     </View>
   );
 }

@@ -16,6 +16,7 @@ import { PhotoPickerSection } from './photo-picker-section';
 import { PickerSection } from './picker-section';
 import { RemindersSection } from './reminders-section';
 import { StorageSection } from './storage-section';
+import { WidgetSection } from './widget-section';
 
 interface DevPanelProps extends SectionProps {
   onLoadScenario: (name: ScenarioName) => void;
@@ -64,6 +65,7 @@ export function DevPanel({ services, onLoadScenario }: DevPanelProps): ReactElem
         <MailSection services={services} />
         <AnalyticsSection services={services} />
         <RemindersSection services={services} />
+        <WidgetSection services={services} />
         <PickerSection services={services} />
         <PhotoPickerSection picker={services.photoPicker} />
       </ScrollView>

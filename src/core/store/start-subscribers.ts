@@ -7,6 +7,7 @@ import { startMembershipSync } from './membership-sync';
 import { startNotificationSync } from './notification-sync';
 import { startPersistence } from './persistence';
 import { startTimeSync } from './time-sync';
+import { startWidgetSync } from './widget-sync';
 
 /** Starts everything that runs for the lifetime of `store`. Returns the function that stops it. */
 export function startSubscribers(store: AppStore): () => void {
@@ -20,6 +21,7 @@ export function startSubscribers(store: AppStore): () => void {
     startMembershipSync(store),
     startNotificationSync(store),
     startPhotoCleanup(store),
+    startWidgetSync(store),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
@@ -38,12 +39,23 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
+      accessibilityLabel="Dismiss"
+      accessibilityHint="Closes the sheet"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.45}
       style={[props.style, styles.backdrop]}
     />
   );
+}
+
+// The library's own background and handle are VoiceOver sliders that adjust nothing.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
 }
 
 interface SheetContentProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
@@ -89,7 +101,6 @@ export function Sheet({
   isContentDraggable = true,
   ...contentProps
 }: SheetProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const hasOpenedRef = useRef(false);
@@ -122,8 +133,8 @@ export function Sheet({
       topInset={insets.top + spacing.sm}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <SheetContent {...contentProps} presence={presence} />
@@ -134,8 +145,20 @@ export function Sheet({
 
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
-  background: { backgroundColor: colors.background, borderRadius: radius.sheet },
-  handle: { width: 36, backgroundColor: colors.controlBorder, opacity: 0.5 },
+  background: {
+    pointerEvents: 'none',
+    backgroundColor: colors.background,
+    borderRadius: radius.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    marginVertical: 10,
+    height: 4,
+    borderRadius: radius.pill,
+    width: 36,
+    backgroundColor: colors.controlBorder,
+    opacity: 0.5,
+  },
   content: { paddingHorizontal: spacing.screen, gap: spacing.md },
   closing: { pointerEvents: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
