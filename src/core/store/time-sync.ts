@@ -8,8 +8,11 @@ function refreshLocale(store: AppStore): void {
   if (!shallow(locale, store.getState().locale)) store.setState({ locale });
 }
 
-/** Widget events come first, because they precede the decay, penalty or return that is due now. */
-function applyEventsAndRefresh(store: AppStore): void {
+/**
+ * Widget events come first, because they precede the decay, penalty or return that is due now. Call
+ * it before handling input that iOS can deliver ahead of the foreground event.
+ */
+export function applyEventsAndRefresh(store: AppStore): void {
   applyPendingWidgetEvents(store);
   refreshTime(store);
 }
