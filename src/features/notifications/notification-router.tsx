@@ -2,12 +2,14 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import type { LocalDate } from '@/core/domain/local-date';
 import { findRecord } from '@/core/domain/records';
+import { isWelcomeDone } from '@/core/domain/settings';
 import type { Task } from '@/core/domain/task';
 import type { NotificationResponse } from '@/core/services/notifications/notification-service';
 import { isLetterAvailable } from '@/core/store/letter-actions';
 import { snoozeReminder } from '@/core/store/notification-actions';
 import { useAppStore } from '@/core/store/store-context';
 import { completeTask } from '@/core/store/task-actions';
+import { applyEventsAndRefresh } from '@/core/store/time-sync';
 import { requireAccess } from '@/core/store/update-data';
 import { createCompletionToast } from '@/features/tasks';
 import { useShowToast } from '@/ui/components/toast-context';
@@ -43,6 +45,9 @@ export function NotificationRouter(): null {
   }
 
   const handleResponse = useEffectEvent(({ action, item }: NotificationResponse) => {
+    if (!isWelcomeDone(store.getState().data.settings)) return;
+    // iOS delivers the response before the foreground event.
+    applyEventsAndRefresh(store);
     const { taskId, occurrenceDate, letterId } = item;
     if (letterId) return openLetter(letterId);
     if (!taskId || !occurrenceDate) return openHome();
