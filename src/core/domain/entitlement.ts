@@ -4,6 +4,7 @@ import { isSubscribed, type Entitlement, type Membership } from './membership';
 import { createMoment, type Moment, type Timestamp } from './moment';
 import type { PetReturn } from './pet';
 import { applyReturn, IDLE_REVIEW_MS } from './pet-return';
+import { hasProblem } from './storage-problem';
 
 /**
  * StoreKit answers from its own cache when it is offline or signed out, so an empty answer, or an
@@ -13,6 +14,11 @@ function isStale(entitlement: Entitlement, cached: Membership, now: Timestamp): 
   if (entitlement.status === 'none') return true;
   if (entitlement.revokedAt !== undefined || isSubscribed(entitlement, now)) return false;
   return (entitlement.expiresAt ?? 0) < (cached.expiresAt ?? 0);
+}
+
+/** Whether the cached entitlement did not load and has not been read from the App Store since. */
+export function isMembershipLost({ membership, storageProblems }: AppData): boolean {
+  return hasProblem(storageProblems, 'membership') && membership.lastVerified === undefined;
 }
 
 function createLapseReturn(lapsedData: AppData, { now, timeZone }: Moment): PetReturn {
@@ -32,7 +38,8 @@ export function applyEntitlement(data: AppData, entitlement: Entitlement, moment
   const { now } = moment;
   if (isStale(entitlement, data.membership, now)) return data;
   const updatedData = { ...data, membership: { ...entitlement, lastVerified: now } };
-  const isLapseEnding = !hasAccess(data, now) && hasAccess(updatedData, now);
+  const isLapseEnding =
+    !isMembershipLost(data) && !hasAccess(data, now) && hasAccess(updatedData, now);
   // During a vacation, the return is applied when the vacation ends.
   if (!isLapseEnding || data.vacation.active) return updatedData;
   return { ...updatedData, pet: applyReturn(data.pet, createLapseReturn(data, moment), moment) };

@@ -1,7 +1,9 @@
 import type { AppData } from './app-data';
+import { repairCompletions } from './completion-repair';
 import { mergeSettings, type ExportedData } from './exported-data';
 import { repairLists } from './list-repair';
-import type { Timestamp } from './moment';
+import type { Moment, Timestamp } from './moment';
+import { hasProblem } from './storage-problem';
 import type { Vacation } from './vacation';
 
 interface RecoverableRecord {
@@ -27,6 +29,14 @@ function mergeRecords<T extends RecoverableRecord>(current: T[], recovered: T[] 
 function mergeVacation(current: Vacation, recovered: Vacation): Vacation {
   if (!current.active && current.pastPeriods.length === 0) return recovered;
   return { ...current, pastPeriods: [...recovered.pastPeriods, ...current.pastPeriods] };
+}
+
+/** Gives up the collections that did not load. Lost settings can have held an analytics opt-out. */
+export function acceptLosses(data: AppData, { timeZone }: Moment): AppData {
+  const settings = hasProblem(data.storageProblems, 'settings')
+    ? { ...data.settings, analyticsOn: false }
+    : data.settings;
+  return repairCompletions({ ...data, settings, storageProblems: [] }, timeZone);
 }
 
 /** Merges the collections in `recovered` into `data`, and leaves the others as they are. */

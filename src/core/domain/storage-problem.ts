@@ -16,3 +16,7 @@ export type StorageProblem = z.infer<typeof storageProblemSchema>;
 export function isUnavailable(problems: StorageProblem[], collectionName: string): boolean {
   return problems.some(({ id, kind }) => id === collectionName && kind === 'unavailable');
 }
+
+export function hasProblem(problems: StorageProblem[], collectionName: string): boolean {
+  return problems.some(({ id }) => id === collectionName);
+}

@@ -2,10 +2,14 @@ import { detectEvents, isDataReplaced } from '@/core/domain/analytics/detect-eve
 import { hasCounts, incrementCounts, type EventCounts } from '@/core/domain/analytics/event-counts';
 import type { AppData } from '@/core/domain/app-data';
 import { isWelcomeDone } from '@/core/domain/settings';
+import { hasProblem } from '@/core/domain/storage-problem';
 import type { AppStore } from './app-store';
 
-function isCountingAllowed({ settings }: AppData): boolean {
-  return settings.analyticsOn && isWelcomeDone(settings);
+/** Settings that did not load can have held an opt-out. */
+function isCountingAllowed({ settings, storageProblems }: AppData): boolean {
+  return (
+    settings.analyticsOn && isWelcomeDone(settings) && !hasProblem(storageProblems, 'settings')
+  );
 }
 
 /** This is not activity of the user, so it does not go through `updateData`. */

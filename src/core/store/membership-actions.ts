@@ -2,6 +2,7 @@ import { applyEntitlement } from '@/core/domain/entitlement';
 import { isSubscribed, type Entitlement } from '@/core/domain/membership';
 import type { PurchaseResult } from '@/core/services/membership/membership-service';
 import type { AppStore } from './app-store';
+import { applyEventsAndRefresh } from './time-sync';
 import { updateData } from './update-data';
 
 export type PurchaseOutcome = PurchaseResult['outcome'] | 'unreachable';
@@ -12,6 +13,8 @@ const latestRefreshes = new WeakMap<AppStore, Promise<Entitlement>>();
 
 function saveEntitlement(store: AppStore, entitlement: Entitlement): void {
   latestRefreshes.delete(store);
+  // A transaction update can precede the foreground event, and with it the widget events.
+  applyEventsAndRefresh(store);
   updateData(store, (data, moment) => applyEntitlement(data, entitlement, moment));
 }
 

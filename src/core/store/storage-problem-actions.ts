@@ -1,6 +1,7 @@
+import { repairCompletions } from '@/core/domain/completion-repair';
 import { EXPORTED_NAMES, type ExportedData } from '@/core/domain/exported-data';
-import { applyRecovery } from '@/core/domain/recovery';
-import { isUnavailable, type StorageProblem } from '@/core/domain/storage-problem';
+import { acceptLosses, applyRecovery } from '@/core/domain/recovery';
+import { hasProblem, isUnavailable, type StorageProblem } from '@/core/domain/storage-problem';
 import { readBackupCollections } from '@/core/storage/backups';
 import { readCollection } from '@/core/storage/read-collection';
 import type { AppStore } from './app-store';
@@ -8,11 +9,11 @@ import { refreshTime, updateData } from './update-data';
 
 /** Records the user's answer to the notice, which also allows writes to `unavailable` keys again. */
 export function dismissStorageProblems(store: AppStore): void {
-  updateData(store, (data) => ({ ...data, storageProblems: [] }));
+  updateData(store, acceptLosses);
 }
 
 export function selectRecoverableNames(problems: StorageProblem[]): (keyof ExportedData)[] {
-  return EXPORTED_NAMES.filter((name) => problems.some(({ id }) => id === name));
+  return EXPORTED_NAMES.filter((name) => hasProblem(problems, name));
 }
 
 /**
@@ -33,10 +34,12 @@ export async function recoverCollections(store: AppStore): Promise<boolean> {
   if (store.getState().data.storageProblems !== problems) return true;
 
   const lostNames: string[] = names.filter((name) => !recovered[name]);
-  updateData(store, (data, { now }) => ({
-    ...applyRecovery(data, recovered, now),
-    storageProblems: problems.filter(({ id }) => lostNames.includes(id)),
-  }));
+  const storageProblems = problems.filter(({ id }) => lostNames.includes(id));
+  updateData(store, (data, { now, timeZone }) => {
+    const merged = { ...applyRecovery(data, recovered, now), storageProblems };
+    // A backup can predate the latest Completions.
+    return lostNames.length === 0 ? repairCompletions(merged, timeZone) : merged;
+  });
   refreshTime(store);
   return lostNames.length === 0;
 }

@@ -1,7 +1,9 @@
 import { hasAccess } from '@/core/domain/access';
 import type { AppData } from '@/core/domain/app-data';
+import { isMembershipLost } from '@/core/domain/entitlement';
 import { createMoment } from '@/core/domain/moment';
 import { findRecord } from '@/core/domain/records';
+import { hasProblem } from '@/core/domain/storage-problem';
 import {
   getGeneration,
   widgetEventSchema,
@@ -29,11 +31,12 @@ export function readWidgetEventFiles(store: AppStore): ParsedEventFile[] {
     .map(({ name, text }) => ({ name, event: parseEvent(text) }));
 }
 
-/** Whether `event` needs stored data that did not load, which the user can still recover. */
-function isAwaitingRecovery(data: AppData, { generation, taskId }: WidgetEvent): boolean {
-  const hasProblem = (name: keyof AppData): boolean => !!findRecord(data.storageProblems, name);
-  if (generation !== getGeneration(data)) return hasProblem('settings');
-  return hasProblem('tasks') && taskId !== undefined && !findRecord(data.tasks, taskId);
+/** Whether `event` needs stored data that did not load, and can still be recovered. */
+function isAwaitingRecovery(data: AppData, { at, generation, taskId }: WidgetEvent): boolean {
+  const problems = data.storageProblems;
+  if (generation !== getGeneration(data)) return hasProblem(problems, 'settings');
+  if (!hasAccess(data, at)) return isMembershipLost(data);
+  return hasProblem(problems, 'tasks') && taskId !== undefined && !findRecord(data.tasks, taskId);
 }
 
 /** This is not activity of the user, so it does not go through `updateData`. */

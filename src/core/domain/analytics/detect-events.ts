@@ -1,4 +1,5 @@
 import type { AppData } from '../app-data';
+import type { Timestamp } from '../moment';
 import { ANALYTICS_EVENTS, type AnalyticsEvent } from './event-counts';
 
 type EventDetector = (previous: AppData, current: AppData) => boolean;
@@ -6,6 +7,11 @@ type EventDetector = (previous: AppData, current: AppData) => boolean;
 /** The last record, if it is the only one that was added. */
 function getAddedRecord<T>(previous: T[], current: T[]): T | undefined {
   return current.length === previous.length + 1 ? current.at(-1) : undefined;
+}
+
+/** False for a record that an undo has put back, since it was created before this update. */
+function isCreatedNow(record: { createdAt: Timestamp } | undefined, current: AppData): boolean {
+  return record?.createdAt === current.pet.lastUpdated;
 }
 
 /** Whether `predicate` became true of a record that kept its index. */
@@ -26,14 +32,15 @@ const EVENT_DETECTORS: Record<AnalyticsEvent, EventDetector> = {
     hasNewMatch(previous.tasks, current.tasks, (task) => task.status === 'deleted'),
   // An import creates its lists and their tasks in the same update.
   list_created: (previous, current) =>
-    getAddedRecord(previous.lists, current.lists) !== undefined && current.tasks === previous.tasks,
+    isCreatedNow(getAddedRecord(previous.lists, current.lists), current) &&
+    current.tasks === previous.tasks,
   pet_petted: (previous, current) =>
     getAddedRecord(previous.petInteractions, current.petInteractions) !== undefined,
   widget_used: (previous, current) =>
     getAddedRecord(previous.completions, current.completions)?.via === 'widget' ||
     getAddedRecord(previous.petInteractions, current.petInteractions)?.via === 'widget',
   journal_entry_added: (previous, current) =>
-    getAddedRecord(previous.journalEntries, current.journalEntries) !== undefined,
+    isCreatedNow(getAddedRecord(previous.journalEntries, current.journalEntries), current),
   letter_read: (previous, current) =>
     hasNewMatch(previous.letters, current.letters, (letter) => letter.read),
   vacation_started: (previous, current) => current.vacation.active && !previous.vacation.active,
