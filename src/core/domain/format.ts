@@ -65,9 +65,14 @@ export function formatHour(hour: number, locale: Locale): string {
 }
 
 // `toLocaleString` would construct a formatter on each call.
-const countFormat = new Intl.NumberFormat('en-US');
+const numberFormat = new Intl.NumberFormat('en-US');
+
+/** "2,000". */
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
 
 /** "1 task", "2,000 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

@@ -9,6 +9,8 @@ export const settingsSchema = z.object({
   notifyGreetings: z.boolean(),
   notifyLetter: z.boolean(),
   analyticsOn: z.boolean(),
+  /** The order of the Tasks tab. Absent means `dueDate`. */
+  taskSortOrder: z.optional(z.enum(['dueDate', 'priority'])),
   lastSeenVersion: z.optional(z.string()),
   /** Absent until the welcome flow is done. */
   welcomeDoneAt: z.optional(timestampSchema),

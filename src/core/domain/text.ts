@@ -1,5 +1,6 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod/mini';
+import { formatNumber } from './format';
 import { formatCount } from './format';
 
 /** The share of a field's limit from which its counter is shown. */
@@ -23,7 +24,7 @@ export function countCharacters(text: string): number {
 export function formatCounterNearLimit(text: string, maxLength: number): string | undefined {
   if (text.length < maxLength * COUNTER_THRESHOLD) return undefined;
   const count = countCharacters(text.trim());
-  return `${count.toLocaleString('en-US')} / ${maxLength.toLocaleString('en-US')}`;
+  return `${formatNumber(count)} / ${formatNumber(maxLength)}`;
 }
 
 /** The first `maxLength` user-perceived characters. Reads no further than that into `text`. */
