@@ -1,7 +1,6 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod/mini';
-import { formatNumber } from './format';
-import { formatCount } from './format';
+import { formatCount, formatNumber } from './format';
 
 /** The share of a field's limit from which its counter is shown. */
 const COUNTER_THRESHOLD = 0.9;
