@@ -1,9 +1,9 @@
 import Images from 'lucide-react-native/icons/images';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { getMood } from '@/core/domain/mood';
 import { createExport, type ExportKind } from '@/core/store/export-actions';
-import { useAppState, useAppStore } from '@/core/store/store-context';
+import { useAppStore } from '@/core/store/store-context';
+import { useMood } from '@/core/store/use-mood';
 import { Button } from '@/ui/components/button';
 import { Screen } from '@/ui/components/screen';
 import { ScrollContent } from '@/ui/components/scroll-content';
@@ -23,7 +23,7 @@ const PROGRESS_LABELS: Record<ExportKind, string> = {
 /** It never says that the file was saved, because the share sheet does not report that. */
 export function ExportScreen(): ReactElement {
   const store = useAppStore();
-  const mood = useAppState(({ data, moment }) => getMood(data, moment.now));
+  const mood = useMood();
   const counts = useDataCounts();
   const { progress, error, runJob, cancelJob } = useJob();
   const [kind, setKind] = useState<ExportKind>('json');

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Notice } from '@/ui/components/notice';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 
 export interface Failure {
   title: string;
@@ -9,8 +9,6 @@ export interface Failure {
 }
 
 export function FailureNotice({ title, message }: Failure): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
   return <Notice icon={CircleAlert} tone="destructive" title={title} message={message} />;
 }

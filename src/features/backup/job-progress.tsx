@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { createStyles, radius, sizes, spacing } from '@/ui/theme';
 
 interface JobProgressProps {
@@ -14,9 +15,7 @@ interface JobProgressProps {
 export function JobProgress({ label, progress, onCancel }: JobProgressProps): ReactElement {
   const styles = useStyles();
   const percent = Math.round(progress * 100);
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
-
+  useAnnouncement(label);
   return (
     <View style={styles.row}>
       <View

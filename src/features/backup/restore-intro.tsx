@@ -3,14 +3,13 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Eye from 'lucide-react-native/icons/eye';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
-import { getMood } from '@/core/domain/mood';
-import { useAppState } from '@/core/store/store-context';
+import { useMood } from '@/core/store/use-mood';
 import { ListRow } from '@/ui/components/list-row';
 import { RowGroup } from '@/ui/components/row-group';
 import { DataHero } from './data-hero';
 
 export function RestoreIntro(): ReactElement {
-  const mood = useAppState(({ data, moment }) => getMood(data, moment.now));
+  const mood = useMood();
   return (
     <>
       <DataHero

@@ -1,12 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { saveNow } from '@/core/store/persistence';
 import { useAppState, useAppStore } from '@/core/store/store-context';
 import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
 import { Icon } from '@/ui/components/icon';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { createStyles, MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
 
 const TITLE = 'Changes aren’t saved yet';
@@ -17,11 +18,7 @@ export function WriteFailureBanner({ children }: { children: ReactElement }): Re
   const store = useAppStore();
   const insets = useSafeAreaInsets();
   const isWriteFailing = useAppState((state) => state.isWriteFailing);
-
-  useEffect(() => {
-    if (isWriteFailing) AccessibilityInfo.announceForAccessibility(TITLE);
-  }, [isWriteFailing]);
-
+  useAnnouncement(isWriteFailing ? TITLE : undefined);
   return (
     <View style={styles.root}>
       {isWriteFailing ? (

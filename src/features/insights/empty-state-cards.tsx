@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import { MIN_COMPLETION_COUNT, RECENT_DAY_COUNT } from '@/core/domain/insights/hours';
-import { getMood } from '@/core/domain/mood';
 import { getDayIndex, selectVariant, type Variants } from '@/core/domain/variants';
 import { useAppState } from '@/core/store/store-context';
+import { useMood } from '@/core/store/use-mood';
 import { PetScene } from '@/features/pet';
 import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
@@ -22,7 +22,7 @@ interface SceneCardProps {
 
 function SceneCard({ speechLines, title, message, children }: SceneCardProps): ReactElement {
   const styles = useStyles();
-  const mood = useAppState(({ data, moment }) => getMood(data, moment.now));
+  const mood = useMood();
   const today = useAppState((state) => state.moment.today);
   const time = useAppState((state) => state.moment.time);
   return (

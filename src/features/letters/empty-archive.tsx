@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMood } from '@/core/domain/mood';
 import { useAppState } from '@/core/store/store-context';
+import { useMood } from '@/core/store/use-mood';
 import { Pet } from '@/features/pet';
 import { EmptyState } from '@/ui/components/empty-state';
 import { ScrollContent } from '@/ui/components/scroll-content';
@@ -10,7 +10,7 @@ import { OpenEnvelope } from './stationery';
 
 export function EmptyArchive(): ReactElement {
   const petName = useAppState((state) => state.data.pet.name);
-  const mood = useAppState(({ data, moment }) => getMood(data, moment.now));
+  const mood = useMood();
   const nextLetterText = useAppState(selectNextLetterText);
   return (
     <ScrollContent isCentered>

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatDate } from '@/core/domain/format';
 import type { WeeklyLetter } from '@/core/domain/letters/letter';
 import type { LocalDate } from '@/core/domain/local-date';
-import { getMood } from '@/core/domain/mood';
 import { useAppState } from '@/core/store/store-context';
+import { useMood } from '@/core/store/use-mood';
 import { PetFace } from '@/features/pet';
 import { AppText } from '@/ui/components/app-text';
 import { SectionHeader } from '@/ui/components/section-header';
@@ -20,7 +20,7 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 
 function NextLetterNote(): ReactElement {
   const styles = useStyles();
-  const mood = useAppState(({ data, moment }) => getMood(data, moment.now));
+  const mood = useMood();
   const text = useAppState(selectNextLetterText);
   return (
     <View style={styles.note}>

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDayIndex, selectVariant, type Variants } from '@/core/domain/variants';
 import { useAppState } from '@/core/store/store-context';
+import { useMood } from '@/core/store/use-mood';
 import { PetScene, type PetReaction } from '@/features/pet';
 import { AppText } from '@/ui/components/app-text';
 import { Card } from '@/ui/components/card';
 import { FadeIn } from '@/ui/motion';
 import { radius, spacing } from '@/ui/theme';
-import { usePetMood } from './use-pet-mood';
 
 interface ImportHeroProps {
   speechLines: Variants<string>;
@@ -20,7 +20,7 @@ interface ImportHeroProps {
 /** The pet's scene above the step's heading. */
 export function ImportHero(props: ImportHeroProps): ReactElement {
   const { speechLines, reaction, title, subtitle, children } = props;
-  const mood = usePetMood();
+  const mood = useMood();
   const today = useAppState((state) => state.moment.today);
   const time = useAppState((state) => state.moment.time);
   return (

@@ -12,13 +12,13 @@ import { Button } from '@/ui/components/button';
 import { ListRow } from '@/ui/components/list-row';
 import { RowGroup } from '@/ui/components/row-group';
 import { ScrollContent } from '@/ui/components/scroll-content';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { playHaptic } from '@/ui/motion';
 import { createStyles, spacing } from '@/ui/theme';
 import { AdjustmentGroup } from './adjustment-group';
 import { ImportHero } from './import-hero';
 import { IMPORTED_LINES, NOTHING_NEW_LINES } from './import-lines';
 import { ListBadge } from './list-badge';
-import { useAnnouncement } from './use-announcement';
 
 const IMPORTED_HERO = {
   title: 'Your reminders are here',

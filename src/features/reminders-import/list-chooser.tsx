@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import type { ReminderList } from '@/core/domain/reminders/reminder';
+import { useMood } from '@/core/store/use-mood';
 import { Pet } from '@/features/pet';
 import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
 import { RowGroup } from '@/ui/components/row-group';
 import { ScrollContent } from '@/ui/components/scroll-content';
 import { SectionHeader } from '@/ui/components/section-header';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { FadeIn, playHaptic } from '@/ui/motion';
 import { createStyles, radius, spacing } from '@/ui/theme';
 import { ReminderListRow } from './reminder-list-row';
-import { useAnnouncement } from './use-announcement';
-import { usePetMood } from './use-pet-mood';
 
 const PET_SIZE = 88;
 
@@ -26,7 +26,7 @@ interface ListChooserProps {
 export function ListChooser(props: ListChooserProps): ReactElement {
   const { lists, selectedIds, onSelectionChange, onImport } = props;
   const styles = useStyles();
-  const mood = usePetMood();
+  const mood = useMood();
   const availableLists = lists.filter((list) => list.reminderCount > 0);
   const selectedLists = availableLists.filter((list) => selectedIds.includes(list.id));
   const reminderCount = selectedLists.reduce((sum, list) => sum + list.reminderCount, 0);

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMood } from '@/core/store/use-mood';
 import { Pet } from '@/features/pet';
 import { EmptyState } from '@/ui/components/empty-state';
 import { Icon, type IconComponent } from '@/ui/components/icon';
 import { ScrollContent } from '@/ui/components/scroll-content';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { createStyles, radius, spacing } from '@/ui/theme';
-import { useAnnouncement } from './use-announcement';
-import { usePetMood } from './use-pet-mood';
 
 const PET_SIZE = 168;
 
@@ -23,7 +23,7 @@ interface PetMessageProps {
 export function PetMessage(props: PetMessageProps): ReactElement {
   const { icon, title, message, footer, children } = props;
   const styles = useStyles();
-  const mood = usePetMood();
+  const mood = useMood();
   useAnnouncement(`${title}. ${message}`);
   const illustration = (
     <View style={styles.backdrop}>
