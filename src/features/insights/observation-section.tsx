@@ -10,8 +10,11 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RECENT_DAY_COUNT } from '@/core/domain/insights/hours';
-import type { Observation } from '@/core/domain/insights/observations';
-import type { LocalDate } from '@/core/domain/local-date';
+import {
+  findObservations,
+  selectDailyObservations,
+  type Observation,
+} from '@/core/domain/insights/observations';
 import { useAppState } from '@/core/store/store-context';
 import { PetFace } from '@/features/pet';
 import { EFFORT_ICONS } from '@/features/tasks';
@@ -22,6 +25,7 @@ import { IconTile } from '@/ui/components/icon-tile';
 import { SectionHeader } from '@/ui/components/section-header';
 import { sizes, spacing } from '@/ui/theme';
 import { describeObservation } from './describe-observation';
+import type { InsightsSnapshot } from './use-insights-snapshot';
 
 const OBSERVATION_ICONS: Record<Observation['kind'], IconComponent> = {
   partOfDay: SunMoon,
@@ -37,14 +41,16 @@ const OBSERVATION_ICONS: Record<Observation['kind'], IconComponent> = {
   widget: LayoutGrid,
 };
 
-interface ObservationSectionProps {
-  observations: Observation[];
-  today: LocalDate;
-}
-
-export function ObservationSection({ observations, today }: ObservationSectionProps): ReactElement {
+/** `completions` are those of the last 28 days. Renders nothing if they back no observation. */
+export function ObservationSection(props: InsightsSnapshot): ReactElement | null {
+  const { completions, tasks, lists, today } = props;
   const petName = useAppState((state) => state.data.pet.name);
   const locale = useAppState((state) => state.locale);
+  const observations = selectDailyObservations(
+    findObservations(completions, { tasks, lists }),
+    today,
+  );
+  if (observations.length === 0) return null;
   return (
     <View style={styles.section}>
       <View style={styles.header}>

@@ -11,7 +11,7 @@ export function TotalsCard({ insights }: { insights: ReadyInsights }): ReactElem
   const styles = useStyles();
   const totals = [
     { label: 'This week', count: insights.weekCount },
-    { label: `Last ${RECENT_DAY_COUNT} days`, count: insights.recentCount },
+    { label: `Last ${RECENT_DAY_COUNT} days`, count: insights.recentCompletions.length },
     { label: 'All time', count: insights.totalCount },
   ];
   return (

@@ -5,6 +5,7 @@ import { findRecord } from '@/core/domain/records';
 import { isLetterAvailable, markLetterRead } from '@/core/store/letter-actions';
 import { useAppState, useAppStore } from '@/core/store/store-context';
 import { NotFoundState } from '@/features/not-found';
+import { Deferred } from '@/ui/components/deferred';
 import { Screen } from '@/ui/components/screen';
 import { ScrollContent } from '@/ui/components/scroll-content';
 import { FadeIn } from '@/ui/motion';
@@ -19,9 +20,11 @@ function OpenLetter({ letter }: { letter: WeeklyLetter }): ReactElement {
   }, [store, id, read]);
   return (
     <ScrollContent>
-      <FadeIn>
-        <LetterPaper letter={letter} />
-      </FadeIn>
+      <Deferred>
+        <FadeIn>
+          <LetterPaper letter={letter} />
+        </FadeIn>
+      </Deferred>
     </ScrollContent>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAppState } from '@/core/store/store-context';
+import { Deferred } from '@/ui/components/deferred';
 import { Screen } from '@/ui/components/screen';
 import { StackHeader } from '@/ui/navigation/stack-header';
 import { EmptyArchive } from './empty-archive';
@@ -10,7 +11,9 @@ export function LettersScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Letters" />
-      {letters.length === 0 ? <EmptyArchive /> : <LetterList letters={letters} />}
+      <Deferred>
+        {letters.length === 0 ? <EmptyArchive /> : <LetterList letters={letters} />}
+      </Deferred>
     </Screen>
   );
 }

@@ -23,11 +23,18 @@ export function selectRecentCompletions(completions: Completion[], today: LocalD
 
 /** One total for each hour from 0 to 23. */
 export function getHourTotals(completions: Completion[]): HourTotal[] {
-  return Array.from({ length: HOURS_PER_DAY }, (_, hour) => {
-    const matches = completions.filter(({ hourOfDay }) => hourOfDay === hour);
-    const effortPoints = matches.reduce((sum, completion) => sum + completion.effortPoints, 0);
-    return { hour, count: matches.length, effortPoints };
-  });
+  const totals = Array.from({ length: HOURS_PER_DAY }, (_, hour) => ({
+    hour,
+    count: 0,
+    effortPoints: 0,
+  }));
+  for (const { hourOfDay, effortPoints } of completions) {
+    const total = totals[hourOfDay];
+    if (!total) continue;
+    total.count += 1;
+    total.effortPoints += effortPoints;
+  }
+  return totals;
 }
 
 /** Up to two hours, the highest count first. A tie goes to the earlier hour. */

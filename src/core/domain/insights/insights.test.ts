@@ -1,4 +1,3 @@
-import { buildData } from '@test/builders';
 import { buildCompletions } from '@test/completion-history';
 import type { Completion } from '../completion';
 import { buildInsights, type ReadyInsights } from './insights';
@@ -7,7 +6,7 @@ const THURSDAY = '2027-01-14';
 const OLD_HISTORY = buildCompletions(14, '2026-10-01 09:00');
 
 function buildReadyInsights(recent: Completion[], today = THURSDAY): ReadyInsights {
-  const insights = buildInsights(buildData({ completions: [...OLD_HISTORY, ...recent] }), today);
+  const insights = buildInsights([...OLD_HISTORY, ...recent], today);
   if (insights.status !== 'ready') throw new Error(`status must be ready, got ${insights.status}`);
   return insights;
 }
@@ -19,11 +18,11 @@ describe('status', () => {
     [14, 'ready'],
   ])('with %i recent completions is %s', (count, status) => {
     const completions = buildCompletions(count, '2027-01-12 09:00');
-    expect(buildInsights(buildData({ completions }), THURSDAY).status).toBe(status);
+    expect(buildInsights(completions, THURSDAY).status).toBe(status);
   });
 
   it('is inactive with history but nothing in the last 28 days', () => {
-    expect(buildInsights(buildData({ completions: OLD_HISTORY }), THURSDAY)).toEqual({
+    expect(buildInsights(OLD_HISTORY, THURSDAY)).toEqual({
       status: 'inactive',
       totalCount: 14,
     });
@@ -32,20 +31,20 @@ describe('status', () => {
 
 describe('the last 28 days', () => {
   it('include today and the 27 days before it', () => {
-    const { recentCount } = buildReadyInsights([
+    const { recentCompletions } = buildReadyInsights([
       ...buildCompletions(4, '2026-12-17 23:59'),
       ...buildCompletions(2, '2026-12-18 00:00'),
       ...buildCompletions(1, '2027-01-14 09:00'),
     ]);
-    expect(recentCount).toBe(3);
+    expect(recentCompletions).toHaveLength(3);
   });
 
   it('exclude a date after today, as after a westward flight', () => {
-    const { recentCount } = buildReadyInsights([
+    const { recentCompletions } = buildReadyInsights([
       ...buildCompletions(1, '2027-01-14 09:00'),
       ...buildCompletions(2, '2027-01-15 01:00'),
     ]);
-    expect(recentCount).toBe(1);
+    expect(recentCompletions).toHaveLength(1);
   });
 });
 

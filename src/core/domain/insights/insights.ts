@@ -1,4 +1,3 @@
-import type { AppData } from '../app-data';
 import type { Completion } from '../completion';
 import { addDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '../local-date';
 import {
@@ -8,7 +7,6 @@ import {
   selectRecentCompletions,
   type HourTotal,
 } from './hours';
-import { findObservations, selectDailyObservations, type Observation } from './observations';
 
 export interface DayTotal {
   date: LocalDate;
@@ -18,13 +16,12 @@ export interface DayTotal {
 export interface ReadyInsights {
   status: 'ready';
   totalCount: number;
-  recentCount: number;
+  recentCompletions: Completion[];
   weekCount: number;
   hourTotals: HourTotal[];
   bestHours: HourTotal[];
   /** Monday to Sunday. */
   dayTotals: DayTotal[];
-  observations: Observation[];
 }
 
 /** `learning` has too few Completions. `inactive` has enough, but none in the last 28 days. */
@@ -38,13 +35,10 @@ function getDayTotals(completions: Completion[], today: LocalDate): DayTotal[] {
   });
 }
 
-export function buildInsights(
-  data: Pick<AppData, 'completions' | 'tasks' | 'lists'>,
-  today: LocalDate,
-): Insights {
-  const totalCount = data.completions.length;
+export function buildInsights(completions: Completion[], today: LocalDate): Insights {
+  const totalCount = completions.length;
   if (totalCount < MIN_COMPLETION_COUNT) return { status: 'learning', totalCount };
-  const recentCompletions = selectRecentCompletions(data.completions, today);
+  const recentCompletions = selectRecentCompletions(completions, today);
   if (recentCompletions.length === 0) return { status: 'inactive', totalCount };
 
   const hourTotals = getHourTotals(recentCompletions);
@@ -52,11 +46,10 @@ export function buildInsights(
   return {
     status: 'ready',
     totalCount,
-    recentCount: recentCompletions.length,
+    recentCompletions,
     weekCount: dayTotals.reduce((sum, { count }) => sum + count, 0),
     hourTotals,
     bestHours: selectBestHours(hourTotals),
     dayTotals,
-    observations: selectDailyObservations(findObservations(recentCompletions, data), today),
   };
 }

@@ -59,7 +59,8 @@ function rankGroups(entries: Entry[], getKey: (entry: Entry) => unknown): Group[
     const key = getKey(entry);
     if (key === undefined) continue;
     const group = groups.get(key) ?? { firstEntry: entry, count: 0 };
-    groups.set(key, { ...group, count: group.count + 1 });
+    group.count += 1;
+    groups.set(key, group);
   }
   return [...groups.values()].sort((first, second) => second.count - first.count);
 }

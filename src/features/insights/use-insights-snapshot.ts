@@ -1,17 +1,24 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import { buildInsights, type Insights } from '@/core/domain/insights/insights';
+import type { AppData } from '@/core/domain/app-data';
 import type { LocalDate } from '@/core/domain/local-date';
 import type { AppState } from '@/core/store/app-store';
 import { useAppStore } from '@/core/store/store-context';
 
-function selectSnapshot({ data: { completions, tasks, lists }, moment: { today } }: AppState) {
+export interface InsightsSnapshot extends Pick<AppData, 'completions' | 'tasks' | 'lists'> {
+  today: LocalDate;
+}
+
+function selectSnapshot({
+  data: { completions, tasks, lists },
+  moment: { today },
+}: AppState): InsightsSnapshot {
   return { completions, tasks, lists, today };
 }
 
 /** Follows the store only while the screen is focused, so the hidden tab computes nothing. */
-export function useInsights(): { insights: Insights; today: LocalDate } {
+export function useInsightsSnapshot(): InsightsSnapshot {
   const store = useAppStore();
   const [snapshot, setSnapshot] = useState(() => selectSnapshot(store.getState()));
 
@@ -26,6 +33,5 @@ export function useInsights(): { insights: Insights; today: LocalDate } {
     }, [store]),
   );
 
-  const insights = useMemo(() => buildInsights(snapshot, snapshot.today), [snapshot]);
-  return { insights, today: snapshot.today };
+  return snapshot;
 }
