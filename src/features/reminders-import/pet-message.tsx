@@ -1,14 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMood } from '@/core/store/use-mood';
-import { Pet } from '@/features/pet';
-import { EmptyState } from '@/ui/components/empty-state';
-import { Icon, type IconComponent } from '@/ui/components/icon';
+import { DataHero } from '@/features/backup';
+import type { IconComponent } from '@/ui/components/icon';
 import { ScrollContent } from '@/ui/components/scroll-content';
 import { useAnnouncement } from '@/ui/components/use-announcement';
-import { createStyles, radius, spacing } from '@/ui/theme';
-
-const PET_SIZE = 168;
+import { spacing } from '@/ui/theme';
 
 interface PetMessageProps {
   /** Shown as a badge beside the pet. */
@@ -22,43 +19,16 @@ interface PetMessageProps {
 /** A whole step that consists of the pet and a centered message. */
 export function PetMessage(props: PetMessageProps): ReactElement {
   const { icon, title, message, footer, children } = props;
-  const styles = useStyles();
   const mood = useMood();
   useAnnouncement(`${title}. ${message}`);
-  const illustration = (
-    <View style={styles.backdrop}>
-      <Pet mood={mood} size={PET_SIZE} />
-      <View style={styles.badge}>
-        <Icon icon={icon} size={24} color="accent" />
-      </View>
-    </View>
-  );
   return (
     <ScrollContent isCentered footer={footer}>
-      <EmptyState illustration={illustration} title={title} message={message}>
-        {children}
-      </EmptyState>
+      <DataHero mood={mood} icon={icon} title={title} message={message} />
+      {children ? <View style={styles.progress}>{children}</View> : null}
     </ScrollContent>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  backdrop: {
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xl,
-    marginBottom: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.primaryContainer,
-  },
-  badge: {
-    position: 'absolute',
-    top: 0,
-    right: -spacing.xs,
-    padding: spacing.sm,
-    borderRadius: radius.pill,
-    borderWidth: spacing.xxs,
-    borderColor: colors.background,
-    backgroundColor: colors.accentContainer,
-  },
-}));
+const styles = StyleSheet.create({
+  progress: { alignSelf: 'center', minWidth: 220, gap: spacing.xs },
+});
