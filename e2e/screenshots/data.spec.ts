@@ -29,6 +29,7 @@ test('export and restore', async ({ page }) => {
   await pressButton(page, 'Restore');
   await captureScreen(page, 'data-restore-confirm');
   await pressButton(page, 'Replace and restore');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen(page, 'data-restored');
 });
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DataCounts } from '@/core/domain/exported-data';
+import { formatNumber } from '@/core/domain/format';
 import { AppText } from '@/ui/components/app-text';
 import { RowGroup } from '@/ui/components/row-group';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
@@ -36,7 +37,7 @@ export function CountGrid({ title, counts, footer }: CountGridProps): ReactEleme
                 style={styles.cell}
               >
                 <AppText variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-                  {counts[key].toLocaleString('en-US')}
+                  {formatNumber(counts[key])}
                 </AppText>
                 <AppText
                   variant="caption"

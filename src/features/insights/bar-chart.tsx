@@ -76,6 +76,7 @@ export function BarChart({ summary, bars, axisLabels, cornerRadius }: BarChartPr
       // `role="slider"` does not set the adjustable trait on iOS.
       accessibilityRole="adjustable"
       aria-label={summary}
+      aria-valuenow={selectedIndex ?? 0}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={selectAdjacentBar}

@@ -1,4 +1,4 @@
-import { formatDate, type Locale } from '@/core/domain/format';
+import { formatDate, formatNumber, type Locale } from '@/core/domain/format';
 import type { Observation } from '@/core/domain/insights/observations';
 import type { LocalDate } from '@/core/domain/local-date';
 import { truncateText } from '@/core/domain/text';
@@ -32,7 +32,7 @@ export function describeObservation(
 ): { title: string; message: string } {
   const { title, messages } = getObservationLines(observation.kind);
   const values = {
-    count: observation.count.toLocaleString('en-US'),
+    count: formatNumber(observation.count),
     subject: formatSubject(observation, locale),
   };
   return { title: title(values), message: selectVariant(messages, getDayIndex(today))(values) };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '@/core/domain/format';
+import { formatCount, formatNumber } from '@/core/domain/format';
 import { RECENT_DAY_COUNT } from '@/core/domain/insights/hours';
 import type { ReadyInsights } from '@/core/domain/insights/insights';
 import { AppText } from '@/ui/components/app-text';
@@ -30,7 +30,7 @@ export function TotalsCard({ insights }: { insights: ReadyInsights }): ReactElem
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {count.toLocaleString('en-US')}
+            {formatNumber(count)}
           </AppText>
           <AppText variant="caption" color="textSecondary" isCentered>
             {label}

@@ -31,6 +31,7 @@ export function EntryPhoto({ fileName, label }: { fileName: string; label: strin
       style={styles.frame}
     >
       <Image
+        alt=""
         source={uri}
         recyclingKey={fileName}
         cachePolicy="memory"

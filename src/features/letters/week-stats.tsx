@@ -4,6 +4,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatNumber } from '@/core/domain/format';
 import type { LetterStats } from '@/core/domain/letters/letter';
 import { AppText } from '@/ui/components/app-text';
 import { Icon, type IconComponent } from '@/ui/components/icon';
@@ -22,7 +23,7 @@ interface StatTileProps {
 function StatTile({ icon, label, value }: StatTileProps): ReactElement {
   const backgroundColor = useStationeryPalette().envelope;
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
-  const text = value.toLocaleString('en-US');
+  const text = typeof value === 'number' ? formatNumber(value) : value;
   return (
     <View
       accessible

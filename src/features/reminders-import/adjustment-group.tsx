@@ -5,7 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '@/core/domain/format';
+import { formatCount, formatNumber } from '@/core/domain/format';
 import { MAX_LIST_COUNT, MAX_LIST_NAME_LENGTH } from '@/core/domain/list-edits';
 import type { AdjustmentKind, ImportResult } from '@/core/domain/reminders/import-reminders';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/core/domain/task';
@@ -50,7 +50,7 @@ function AdjustmentRow({ kind, names }: { kind: AdjustmentKind; names: string[] 
   const nextCount = Math.min(names.length - visibleCount, NAME_PAGE_SIZE);
   return (
     <>
-      <ListRow {...HEADINGS[kind]} tone="accent" value={names.length.toLocaleString('en-US')} />
+      <ListRow {...HEADINGS[kind]} tone="accent" value={formatNumber(names.length)} />
       <View style={styles.names}>
         {names.slice(0, visibleCount).map((name, index) => (
           <AppText key={index} variant="caption" numberOfLines={2}>
@@ -91,7 +91,7 @@ export function AdjustmentGroup({ result }: { result: ImportResult }): ReactElem
           tone="accent"
           title="Blank reminders left out"
           subtitle="No title and no notes."
-          value={blankCount.toLocaleString('en-US')}
+          value={formatNumber(blankCount)}
         />
       ) : null}
     </RowGroup>

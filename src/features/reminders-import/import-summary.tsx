@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '@/core/domain/format';
+import { formatCount, formatNumber } from '@/core/domain/format';
 import type { ImportResult } from '@/core/domain/reminders/import-reminders';
 import { sortLists } from '@/core/domain/task-list';
 import { useAppState } from '@/core/store/store-context';
@@ -35,7 +35,7 @@ const NOTHING_NEW_HERO = {
 
 function Count({ count, label }: { count: number; label: string }): ReactElement {
   const styles = useStyles();
-  const text = count.toLocaleString('en-US');
+  const text = formatNumber(count);
   return (
     <View accessible role="group" aria-label={`${text} ${label}`} style={styles.count}>
       <AppText variant="title" color={count > 0 ? 'primary' : 'textSecondary'}>
@@ -90,7 +90,7 @@ export function ImportSummary({ result, onChooseAgain }: ImportSummaryProps): Re
                 key={list.id}
                 leading={<ListBadge colorHex={list.colorHex} />}
                 title={list.name}
-                value={formatCount(countsByListId.get(list.id) ?? 0, 'task')}
+                subtitle={formatCount(countsByListId.get(list.id) ?? 0, 'task')}
               />
             ))}
           <ListRow icon={ListPlus} title="Import more lists" onPress={onChooseAgain} />
