@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { canAddList, MAX_LIST_COUNT } from '@/core/domain/list-edits';
 import { sortLists, type TaskList } from '@/core/domain/task-list';
 import { moveList } from '@/core/store/list-actions';
@@ -12,6 +11,7 @@ import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
 import { EmptyState } from '@/ui/components/empty-state';
 import { Screen } from '@/ui/components/screen';
+import { ScreenFooter } from '@/ui/components/screen-footer';
 import { StackHeader } from '@/ui/navigation/stack-header';
 import { spacing } from '@/ui/theme';
 import { ListSheet } from './list-sheet';
@@ -19,7 +19,6 @@ import { SortableLists } from './sortable-lists';
 
 export function ListsScreen(): ReactElement {
   const store = useAppStore();
-  const insets = useSafeAreaInsets();
   const unsortedLists = useAppState((state) => state.data.lists);
   const lists = useMemo(() => sortLists(unsortedLists), [unsortedLists]);
   // The sheet creates a list when it has none to edit.
@@ -51,7 +50,7 @@ export function ListsScreen(): ReactElement {
           </AppText>
         )}
       </SortableLists>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <ScreenFooter>
         {canAddList(lists) ? null : (
           <AppText variant="caption" color="textSecondary" isCentered>
             You can have up to {MAX_LIST_COUNT} lists. Delete one to add another.
@@ -63,7 +62,7 @@ export function ListsScreen(): ReactElement {
           isDisabled={!canAddList(lists)}
           onPress={() => openSheet()}
         />
-      </View>
+      </ScreenFooter>
       {sheet ? (
         <ListSheet list={sheet.list} onAdded={setAddedListId} onClose={() => setSheet(undefined)} />
       ) : null}
@@ -73,5 +72,4 @@ export function ListsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: spacing.xxs },
-  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.screen, gap: spacing.xs },
 });

@@ -4,10 +4,9 @@ import { PressableScale } from '../motion';
 import { useTabBarClearance } from '../navigation/tab-bar-metrics';
 import { createStyles, radius, spacing } from '../theme';
 import { Icon } from './icon';
-import { useIsToastVisible } from './toast-context';
+import { useToastHeight } from './toast-context';
 
 const BUTTON_SIZE = 56;
-const TOAST_CLEARANCE = 68;
 /** Extra bottom padding for a list that scrolls under the button. */
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + spacing.sm;
 
@@ -20,7 +19,8 @@ export function FloatingAddButton({
   onPress: () => void;
 }): ReactElement {
   const styles = useStyles();
-  const bottom = useTabBarClearance() + (useIsToastVisible() ? TOAST_CLEARANCE : 0);
+  const toastHeight = useToastHeight();
+  const bottom = useTabBarClearance() + (toastHeight ? toastHeight + spacing.sm : 0);
   return (
     <PressableScale
       aria-label={label}

@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTabBarClearance } from '../navigation/tab-bar-metrics';
-import { createStyles, spacing } from '../theme';
+import { spacing } from '../theme';
+import { ScreenFooter } from './screen-footer';
 
 interface ScrollContentProps {
   children: ReactNode;
@@ -22,7 +23,6 @@ export function ScrollContent({
   isInTab,
   isCentered,
 }: ScrollContentProps): ReactElement {
-  const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
   const tabBarClearance = useTabBarClearance();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -48,27 +48,16 @@ export function ScrollContent({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset + spacing.sm }]}
-          >
-            {footer}
-          </View>
+          <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   scroll: { flex: 1 },
   container: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.screen, gap: spacing.lg },
   centered: { justifyContent: 'center' },
-  footer: {
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    gap: spacing.xxs,
-    backgroundColor: colors.background,
-  },
-}));
+});

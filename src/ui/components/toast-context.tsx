@@ -1,8 +1,17 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 const DEFAULT_DURATION_MS = 5000;
+export const MIN_TOAST_HEIGHT = 56;
 
 export interface Toast {
   message: string;
@@ -18,6 +27,10 @@ interface ToastState {
   toastCount: number;
   /** Mounted hosts in order. The last one shows the toast. */
   hostIds: string[];
+  /** Mounted footers in order. The toast stays above the last one. */
+  footers: { id: string; height: number }[];
+  /** The measured height of the latest toast. */
+  toastHeight: number;
   showToast: (toast: Toast) => void;
   hideToast: () => void;
 }
@@ -27,6 +40,8 @@ function createToastStore(): StoreApi<ToastState> {
   return createStore<ToastState>((set, get) => ({
     toastCount: 0,
     hostIds: [],
+    footers: [],
+    toastHeight: MIN_TOAST_HEIGHT,
     showToast(toast) {
       clearTimeout(timer);
       timer = setTimeout(get().hideToast, toast.durationMs ?? DEFAULT_DURATION_MS);
@@ -58,6 +73,20 @@ export function useShowToast(): (toast: Toast) => void {
   return useToastStore().getState().showToast;
 }
 
-export function useIsToastVisible(): boolean {
-  return useStore(useToastStore(), (state) => state.toast !== undefined);
+/** The height of the current toast, or undefined while none is shown. */
+export function useToastHeight(): number | undefined {
+  return useStore(useToastStore(), (state) => state.toast && state.toastHeight);
+}
+
+/** Keeps toasts above a footer of `height`, which includes the bottom inset. */
+export function useToastAvoidance(height: number): void {
+  // The load failure screen has a footer and no `ToastProvider`.
+  const store = use(ToastContext);
+  const id = useId();
+  useEffect(() => {
+    if (!store) return;
+    store.setState(({ footers }) => ({ footers: [...footers, { id, height }] }));
+    return () =>
+      store.setState(({ footers }) => ({ footers: footers.filter((footer) => footer.id !== id) }));
+  }, [store, id, height]);
 }

@@ -1,19 +1,27 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { FadeIn, PressableScale } from '../motion';
 import { useTabBarClearance } from '../navigation/tab-bar-metrics';
 import { createStyles, radius, sizes, spacing } from '../theme';
 import { AppText } from './app-text';
-import { useToastStore } from './toast-context';
+import { MIN_TOAST_HEIGHT, useToastStore } from './toast-context';
+
+/** Beyond this scale, long words no longer fit between the icon and the action on a small phone. */
+const MAX_TOAST_FONT_SCALE = 1.5;
 
 /** Shows the current toast. A native modal covers the root host, so each modal mounts its own. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const store = useToastStore();
   const hostId = useId();
-  const bottom = useTabBarClearance();
+  const bottomInset = useSafeAreaInsets().bottom;
+  const footerHeight = useStore(store, (state) => state.footers.at(-1)?.height ?? 0);
+  const bottom = Math.max(useTabBarClearance(), footerHeight + spacing.xs);
+  // A footer rises with the keyboard, which then covers its bottom inset.
+  const keyboardGap = Math.max(spacing.sm, footerHeight - bottomInset + spacing.xs);
   const toast = useStore(store, (state) =>
     state.hostIds.at(-1) === hostId ? state.toast : undefined,
   );
@@ -31,21 +39,30 @@ export function ToastHost(): ReactElement {
   }
 
   return (
-    <KeyboardStickyView offset={{ opened: bottom - spacing.sm }} style={[styles.host, { bottom }]}>
+    <KeyboardStickyView offset={{ opened: bottom - keyboardGap }} style={[styles.host, { bottom }]}>
       {toast ? (
-        <FadeIn key={toastCount} role="status" style={styles.toast}>
+        <FadeIn
+          key={toastCount}
+          role="status"
+          onLayout={(event) => store.setState({ toastHeight: event.nativeEvent.layout.height })}
+          style={styles.toast}
+        >
           {toast.leading ? <View aria-hidden>{toast.leading}</View> : null}
           <AppText
             variant="bodyMedium"
             color="onInverseSurface"
-            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
             style={styles.message}
           >
             {toast.message}
           </AppText>
           {toast.action ? (
             <PressableScale onPress={runAction} style={styles.action}>
-              <AppText variant="button" color="inversePrimary">
+              <AppText
+                variant="button"
+                color="inversePrimary"
+                maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+              >
                 {toast.action.label}
               </AppText>
             </PressableScale>
@@ -59,7 +76,7 @@ export function ToastHost(): ReactElement {
 const useStyles = createStyles(({ colors, shadows }) => ({
   host: { position: 'absolute', left: spacing.screen, right: spacing.screen },
   toast: {
-    minHeight: 56,
+    minHeight: MIN_TOAST_HEIGHT,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     flexDirection: 'row',
@@ -69,7 +86,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.xxs },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
