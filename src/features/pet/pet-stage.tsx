@@ -43,7 +43,7 @@ export function PetStage({ response, skyTime }: PetStageProps): ReactElement {
             <PetScene {...petProps} backdrop="meadow" time={skyTime} />
           </View>
           <View style={styles.speech}>
-            <SpeechBubble text={speech} />
+            <SpeechBubble text={speech} maxFontScale={MAX_COMPACT_FONT_SCALE} />
           </View>
         </View>
       ) : (

@@ -11,16 +11,31 @@ const POINTER_SIZE = 12;
 /** The height of the sky that the bubble may cover. Taller text extends the scene upward. */
 const OVERLAP_HEIGHT = VERTICAL_INSET + RESERVED_LINE_COUNT * LINE_HEIGHT;
 
+interface SpeechBubbleProps {
+  text: string;
+  /** Lower it where the scene cannot grow with the text. */
+  maxFontScale?: number;
+}
+
 /** Overlaps the view that follows it. Two lines are reserved, so a new text moves no layout. */
-export const SpeechBubble = memo(function SpeechBubble({ text }: { text: string }) {
+export const SpeechBubble = memo(function SpeechBubble({
+  text,
+  maxFontScale = MAX_FONT_SCALE,
+}: SpeechBubbleProps) {
   const styles = useStyles();
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), maxFontScale);
   const minHeight = VERTICAL_INSET + RESERVED_LINE_COUNT * LINE_HEIGHT * fontScale;
   return (
     <View style={[styles.area, { minHeight }]}>
       <FadeIn key={text} style={styles.bubble}>
         <View style={styles.pointer} />
-        <AppText testID="pet-speech" variant="bodyMedium" isCentered style={styles.text}>
+        <AppText
+          testID="pet-speech"
+          variant="bodyMedium"
+          isCentered
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.text}
+        >
           {text}
         </AppText>
       </FadeIn>

@@ -44,21 +44,23 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} isDimmed={isDisabled} /> : props.leading}
-      <View style={styles.text}>
-        <AppText variant="bodyMedium" color={isDisabled ? 'textSecondary' : titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={subtitle ? styles.textWithSubtitle : styles.text}>
+          <AppText variant="bodyMedium" color={isDisabled ? 'textSecondary' : titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
+            {value}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {props.trailing}
       {isSelected ? <Icon icon={Check} /> : null}
       {onPress && hasChevron && !isOption ? (
@@ -98,7 +100,16 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  text: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // A value that does not fit beside the text moves under it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  textWithSubtitle: { flexGrow: 1, flexBasis: '55%' },
+  value: { flexShrink: 1 },
   pressed: { backgroundColor: colors.inputBackground },
 }));

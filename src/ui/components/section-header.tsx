@@ -31,8 +31,11 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    // With enlarged text, the detail and the control move to their own line.
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    alignContent: 'center',
+    columnGap: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -51,11 +51,13 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 
 // The library's own background and handle are VoiceOver sliders that adjust nothing.
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
 }
 
 function Handle(): ReactElement {
-  return <View style={useStyles().handle} />;
+  const styles = useStyles();
+  return <View style={styles.handle} />;
 }
 
 interface SheetContentProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {

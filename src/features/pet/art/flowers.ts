@@ -30,7 +30,7 @@ const SLOTS: readonly [Point, ...Point[]] = [
   [80, 202], [321, 200], [48, 202], [208, 280], [158, 281], [338, 278], [22, 278], [184, 282],
 ];
 
-export const MAX_FLOWER_COUNT = SLOTS.length;
+const MAX_FLOWER_COUNT = SLOTS.length;
 
 const HEIGHTS: Record<Effort, number> = { tiny: 29, small: 37, medium: 46, large: 58 };
 /** The y at which a flower has its full height. Flowers above it are farther away and smaller. */

@@ -38,7 +38,7 @@ export type Pose = Opacities & Transforms;
 const NEUTRAL_POSE: Pose = { ...NEUTRAL_OPACITIES, ...NEUTRAL_TRANSFORMS };
 
 /** The score that a mood is drawn with when none is given. */
-export const DEFAULT_SCORES: Record<Mood, number> = {
+const DEFAULT_SCORES: Record<Mood, number> = {
   sleeping: MIN_SCORE,
   droopy: 30,
   calm: NEUTRAL_SCORE,

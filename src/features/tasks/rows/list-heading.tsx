@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '@/ui/components/section-header';
 import { spacing } from '@/ui/theme';
 
@@ -15,18 +15,15 @@ export const ListHeading = memo(function ListHeading({
   detail,
   control,
 }: ListHeadingProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale > 1;
   return (
     <View style={styles.heading}>
       <SectionHeader title={title} detail={detail}>
-        {isStacked ? null : control}
+        {control}
       </SectionHeader>
-      {isStacked && control ? <View style={styles.stackedControl}>{control}</View> : null}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 10, paddingBottom: 2, paddingHorizontal: spacing.screen },
-  stackedControl: { alignItems: 'flex-start', paddingBottom: spacing.xxs },
 });

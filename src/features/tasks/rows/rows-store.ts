@@ -9,7 +9,7 @@ import type { AppState, AppStore } from '@/core/store/app-store';
 import { runAfterFrame } from '@/ui/motion';
 
 /** How long a row shows its new check state before it starts to leave. */
-export const TOGGLED_DURATION_MS = 600;
+const TOGGLED_DURATION_MS = 600;
 export const LEAVING_DURATION_MS = 200;
 
 interface Snapshot {

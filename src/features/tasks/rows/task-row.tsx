@@ -54,14 +54,14 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
   const deleteRow = useCallback(() => actions.deleteRow(rowKey, task), [actions, rowKey, task]);
   const openMenu = completion || transition ? undefined : () => actions.openMenu(task);
 
-  const spokenActions = [
+  const rowActions = [
     { name: 'toggle', label: completion ? 'Reopen' : 'Complete', run: isLatest && toggleRow },
     { name: 'delete', label: 'Delete', run: canDelete && deleteRow },
     { name: 'menu', label: 'More actions', run: openMenu },
   ].filter(({ run }) => run);
 
-  function runSpokenAction(actionName: string): void {
-    const run = spokenActions.find(({ name }) => name === actionName)?.run;
+  function runAccessibilityAction(actionName: string): void {
+    const run = rowActions.find(({ name }) => name === actionName)?.run;
     if (run) run();
   }
 
@@ -77,8 +77,10 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
             role="button"
             aria-label={task.title}
             accessibilityValue={{ text: summary.spokenText }}
-            accessibilityActions={spokenActions.map(({ name, label }) => ({ name, label }))}
-            onAccessibilityAction={({ nativeEvent }) => runSpokenAction(nativeEvent.actionName)}
+            accessibilityActions={rowActions.map(({ name, label }) => ({ name, label }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              runAccessibilityAction(nativeEvent.actionName)
+            }
             disabled={isSwiping}
             delayLongPress={LONG_PRESS_DELAY_MS}
             onPress={() => actions.openEditor(task)}
