@@ -30,29 +30,32 @@ export function FloatingTabBar({ state, navigation, tabs }: FloatingTabBarProps)
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {tabs.map(({ routeName, label, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        const color = isSelected ? 'onPrimary' : 'textSecondary';
-        return (
-          <PressableScale
-            key={routeName}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => selectTab(routeName)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon icon={icon} size={22} color={color} />
-            <AppText variant="micro" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              {label}
-            </AppText>
-          </PressableScale>
-        );
-      })}
-    </View>
+    <>
+      <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {tabs.map(({ routeName, label, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          return (
+            <PressableScale
+              key={routeName}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={() => selectTab(routeName)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon icon={icon} size={22} color={color} />
+              <AppText variant="micro" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {label}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
@@ -60,6 +63,16 @@ const BAR_RADIUS = 28;
 const BAR_PADDING = 6;
 
 const useStyles = createStyles(({ colors, shadows }) => ({
+  // Fades out the content that scrolls behind the bar, so that no cut line of text shows under it.
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 16px 16px ${colors.background}`,
+    pointerEvents: 'none',
+  },
   bar: {
     position: 'absolute',
     left: spacing.md,
