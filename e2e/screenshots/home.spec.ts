@@ -41,6 +41,16 @@ test('home with a 200-character title', async ({ page }) => {
   await captureScreen(page, 'home-long-title');
 });
 
+test('quick add with a schedule, and past the length limit', async ({ page }) => {
+  await openApp(page, 'empty');
+  const field = page.getByRole('textbox', { name: 'Add a task' });
+  await field.fill('Water the plants every monday 5pm');
+  await scrollList(page, 2000);
+  await captureScreen(page, 'home-quick-add-schedule');
+  await field.fill(`${LONG_TITLE} and more`);
+  await captureScreen(page, 'home-quick-add-too-long');
+});
+
 test('home with 200 tasks due', async ({ page }) => {
   await openApp(page, 'many-due-today');
   await captureScreen(page, 'home-many-due');

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { getMood } from '@/core/domain/mood';
-import { useAppState } from '@/core/store/store-context';
+import { useMood } from '@/core/store/use-mood';
 import { StorageNotice } from '@/features/backup';
 import { SleepingCard } from '@/features/membership';
 import { PetCard } from '@/features/pet';
@@ -20,8 +19,9 @@ export const HomeTopSection = memo(function HomeTopSection({
   isVisible,
   onLayout,
 }: HomeTopSectionProps): ReactElement {
-  const isAsleep = useAppState(({ data, moment }) => getMood(data, moment.now) === 'sleeping');
-  const isAway = useAppState(({ data, moment }) => getMood(data, moment.now) === 'away');
+  const mood = useMood();
+  const isAsleep = mood === 'sleeping';
+  const isAway = mood === 'away';
   return (
     <View onLayout={onLayout} style={styles.section}>
       <HomeHeader />

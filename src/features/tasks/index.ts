@@ -10,3 +10,4 @@ export { summarizeTask } from './rows/task-summary';
 export { createCompletionToast } from './rows/undo-toast';
 export { EFFORT_ICONS, EFFORT_LABELS, PRIORITY_LABELS } from './task-labels';
 export { TasksScreen } from './tasks-screen';
+export { useHasTaskStorageProblem } from './use-has-task-storage-problem';

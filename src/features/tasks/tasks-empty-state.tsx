@@ -6,8 +6,13 @@ import { Button } from '@/ui/components/button';
 import { EmptyState } from '@/ui/components/empty-state';
 import { spacing } from '@/ui/theme';
 import { ALL_TASKS, type TaskFilter } from './list-picker';
+import { useHasTaskStorageProblem } from './use-has-task-storage-problem';
 
 const PET_SIZE = 140;
+const STORAGE_PROBLEM_TEXT = {
+  title: 'Some tasks didn’t open',
+  message: 'A note on Home says what you can do.',
+};
 
 interface TasksEmptyStateProps {
   filter: TaskFilter;
@@ -37,12 +42,15 @@ function describeEmptyState(
 export function TasksEmptyState(props: TasksEmptyStateProps): ReactElement {
   const { filter, isSearching, onChangeFilter } = props;
   const petName = useAppState((state) => state.data.pet.name);
+  const hasStorageProblem = useHasTaskStorageProblem();
   const isAll = filter.kind === 'all';
   return (
     <View style={styles.container}>
       <EmptyState
-        illustration={<Pet mood={isSearching ? 'calm' : 'happy'} size={PET_SIZE} />}
-        {...describeEmptyState(props, petName)}
+        illustration={
+          <Pet mood={isSearching || hasStorageProblem ? 'calm' : 'happy'} size={PET_SIZE} />
+        }
+        {...(hasStorageProblem ? STORAGE_PROBLEM_TEXT : describeEmptyState(props, petName))}
       >
         {isSearching ? (
           <Button

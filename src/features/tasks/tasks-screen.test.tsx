@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { buildCompletion, buildData, buildTask } from '@test/builders';
-import { readSavedData, renderApp } from '@test/render-app';
+import { press } from '@test/press';
+import { readSavedData, relaunchApp, renderApp } from '@test/render-app';
 import {
   getRowTitles,
   pressButton,
@@ -59,6 +60,12 @@ describe('list picker', () => {
   });
 });
 
+it('does not call the list clear while tasks await recovery', async () => {
+  const data = buildData({ storageProblems: [{ id: 'tasks', kind: 'corrupt' }] });
+  await renderApp({ data, url: '/tasks' });
+  expect(screen.getByRole('heading', { name: 'Some tasks didn’t open' })).toBeOnTheScreen();
+});
+
 describe('sorting', () => {
   it.each([
     ['2027-01-10', 'From earlier'],
@@ -77,6 +84,17 @@ describe('sorting', () => {
     selectOption('Priority');
     expect(screen.getByRole('heading', { name: 'High priority' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'No priority' })).toBeOnTheScreen();
+  });
+
+  it('keeps the order after a relaunch', async () => {
+    const services = await renderTasks([invoiceTask]);
+    pressButton('Sort');
+    selectOption('Priority');
+
+    await relaunchApp(services);
+    await press('Tasks', 'tab');
+
+    expect(screen.getByRole('heading', { name: 'High priority' })).toBeOnTheScreen();
   });
 });
 

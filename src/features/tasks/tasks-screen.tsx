@@ -5,7 +5,8 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import { findRecord } from '@/core/domain/records';
-import { useAppStore } from '@/core/store/store-context';
+import { updateSettings } from '@/core/store/settings-actions';
+import { useAppState, useAppStore } from '@/core/store/store-context';
 import { requireAccess } from '@/core/store/update-data';
 import { QuickAdd } from '@/features/quick-add';
 import { FloatingAddButton } from '@/ui/components/floating-add-button';
@@ -39,7 +40,7 @@ function TasksContent(): ReactElement {
   const showToast = useShowToast();
   const listRef = useRef<FlashListRef<TaskItem>>(null);
   const [filter, setFilter] = useTaskFilter();
-  const [order, setOrder] = useState<SortOrder>('dueDate');
+  const order = useAppState((state) => state.data.settings.taskSortOrder ?? 'dueDate');
   const [query, setQuery] = useState('');
   const { items, matchCount, loadNextPage } = useTaskItems(filter, order, query);
 
@@ -52,6 +53,11 @@ function TasksContent(): ReactElement {
   function openEditor(href: Href): void {
     if (requireAccess(store)) router.push(href);
   }
+
+  const setOrder = useCallback(
+    (taskSortOrder: SortOrder) => updateSettings(store, { taskSortOrder }),
+    [store],
+  );
 
   // An undated task joins the last section, which is usually off screen.
   const confirmUndatedTask = useCallback(
