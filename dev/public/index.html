@@ -28,6 +28,10 @@
       textarea {
         outline: none;
       }
+      /* iOS does not shrink an icon beside wrapped text. */
+      svg {
+        flex-shrink: 0;
+      }
       /* iOS grows a multiline input with its text. */
       textarea {
         field-sizing: content;
