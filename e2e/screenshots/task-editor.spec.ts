@@ -17,6 +17,8 @@ test('saved task', async ({ page }) => {
   await captureScreen(page, 'task-editor-edit');
   await page.getByRole('button', { name: 'Time', exact: true }).click();
   await captureScreen(page, 'task-editor-time-sheet');
+  await page.getByTestId('date-time-picker').fill('16:45');
+  await captureScreen(page, 'task-editor-time-changed');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Delete task' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'task-editor-edit-end');

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import { formatNumber } from '@/core/domain/format';
 import type { TaskList } from '@/core/domain/task-list';
 import { AppText } from '@/ui/components/app-text';
 import { ColorDot } from '@/ui/components/color-dot';
@@ -42,7 +43,7 @@ export function SortableListRow(props: SortableListRowProps): ReactElement {
   const { surface, primaryContainer } = useTheme().colors;
   const duration = useIsMotionReduced() ? 0 : SHIFT_DURATION_MS;
   const listId = list.id;
-  const countLabel = `${openCount.toLocaleString('en-US')} open`;
+  const countLabel = `${formatNumber(openCount)} open`;
   const actions = MOVE_ACTIONS.filter(({ step }) => index + step >= 0 && index + step < rowCount);
 
   // Undefined while the row is at rest, so only the dragged row's style runs on each frame.

@@ -1,12 +1,5 @@
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { formatCount } from '@/core/domain/format';
 import { getMood } from '@/core/domain/mood';
@@ -16,6 +9,7 @@ import { recordPetting } from '@/core/store/pet-actions';
 import { useAppState, useAppStore } from '@/core/store/store-context';
 import { AppText } from '@/ui/components/app-text';
 import { Card } from '@/ui/components/card';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { playHaptic } from '@/ui/motion';
 import { radius, spacing } from '@/ui/theme';
 import { selectFlowers } from './art/flowers';
@@ -80,10 +74,7 @@ const PetCardContent = memo(function PetCardContent({
     : selectSpeech(speechState, dayIndex);
 
   // Completions and undo are announced by their toast.
-  const announcement = recentEvent?.kind === 'petting' ? speech : undefined;
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(recentEvent?.kind === 'petting' ? speech : undefined);
 
   function handlePress() {
     playHaptic('petting');

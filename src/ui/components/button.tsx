@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { PressableScale } from '../motion';
-import { radius, sizes, spacing, useTheme, type ColorName } from '../theme';
+import { MAX_FONT_SCALE, radius, sizes, spacing, useTheme, type ColorName } from '../theme';
 import { AppText } from './app-text';
 import { Icon, type IconComponent } from './icon';
 
@@ -22,6 +22,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   isLoading?: boolean;
   accessibilityLabel?: string;
+  /** Lower it where the button shares a row that cannot wrap. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -59,6 +61,7 @@ export function Button(props: ButtonProps): ReactElement {
         variant={isCompact ? 'label' : 'button'}
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={props.maxFontScale ?? MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -41,7 +41,7 @@ export function Chip(props: ChipProps): ReactElement {
         <AppText
           variant="label"
           color={isSelected ? 'onPrimary' : 'textPrimary'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}
         >
           {label}
@@ -58,6 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 36,
     minWidth: sizes.touchTarget,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,14 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
 import { Icon } from './icon';
+import { useAnnouncement } from './use-announcement';
 
 /** An error beside a field. It renders nothing without a `message`. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -130,6 +130,7 @@ export function Sheet({
       // An accessible container would hide its controls from VoiceOver.
       accessible={false}
       accessibilityRole="none"
+      accessibilityLabel={null}
       stackBehavior="push"
       enableContentPanningGesture={isContentDraggable}
       topInset={insets.top + spacing.sm}
@@ -151,6 +152,8 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'none',
     backgroundColor: colors.background,
     borderRadius: radius.sheet,
+    // In the dark theme, the scrim alone does not separate the sheet from the screen.
+    boxShadow: `0 -1px 0 ${colors.separator}`,
   },
   handle: {
     alignSelf: 'center',

@@ -16,7 +16,13 @@ export function EditorHeader({
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <Button variant="plain" isCompact label="Cancel" onPress={goBack} />
+      <Button
+        variant="plain"
+        isCompact
+        label="Cancel"
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
+        onPress={goBack}
+      />
       <AppText
         role="heading"
         variant="heading"
@@ -27,7 +33,13 @@ export function EditorHeader({
       >
         {title}
       </AppText>
-      <Button isCompact label="Save" onPress={onSave} style={styles.save} />
+      <Button
+        isCompact
+        label="Save"
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
+        onPress={onSave}
+        style={styles.save}
+      />
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function StackHeader({ title, onBack = goBack, children }: StackHeaderPro
         role="heading"
         variant="heading"
         isCentered
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.title}
       >
