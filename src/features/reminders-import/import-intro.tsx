@@ -3,11 +3,11 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import type { PetReaction } from '@/features/pet';
+import { SceneCard } from '@/features/scene-card';
 import { Button } from '@/ui/components/button';
 import { ListRow } from '@/ui/components/list-row';
 import { RowGroup } from '@/ui/components/row-group';
 import { ScrollContent } from '@/ui/components/scroll-content';
-import { ImportHero } from './import-hero';
 import { INTRO_LINES } from './import-lines';
 
 const REACTION: PetReaction = { id: 'import-intro', kind: 'greeting' };
@@ -23,7 +23,7 @@ export function ImportIntro({ isPrompting, onContinue }: ImportIntroProps): Reac
     <ScrollContent
       footer={<Button label="Continue" isLoading={isPrompting} onPress={onContinue} />}
     >
-      <ImportHero
+      <SceneCard
         speechLines={INTRO_LINES}
         reaction={REACTION}
         title="Bring your reminders along"

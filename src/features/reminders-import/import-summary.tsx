@@ -7,6 +7,7 @@ import type { ImportResult } from '@/core/domain/reminders/import-reminders';
 import { sortLists } from '@/core/domain/task-list';
 import { useAppState } from '@/core/store/store-context';
 import type { PetReaction } from '@/features/pet';
+import { SceneCard } from '@/features/scene-card';
 import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
 import { ListRow } from '@/ui/components/list-row';
@@ -16,7 +17,6 @@ import { useAnnouncement } from '@/ui/components/use-announcement';
 import { playHaptic } from '@/ui/motion';
 import { createStyles, spacing } from '@/ui/theme';
 import { AdjustmentGroup } from './adjustment-group';
-import { ImportHero } from './import-hero';
 import { IMPORTED_LINES, NOTHING_NEW_LINES } from './import-lines';
 import { ListBadge } from './list-badge';
 
@@ -73,13 +73,13 @@ export function ImportSummary({ result, onChooseAgain }: ImportSummaryProps): Re
   );
   return (
     <ScrollContent footer={footer}>
-      <ImportHero {...hero}>
+      <SceneCard {...hero}>
         <View style={styles.counts}>
           <Count count={importedCount} label="imported" />
           <View style={styles.divider} />
           <Count count={duplicateCount} label={skippedLabel} />
         </View>
-      </ImportHero>
+      </SceneCard>
       <AdjustmentGroup result={result} />
       {hasImported ? (
         <RowGroup title="Where they went">

@@ -5,7 +5,7 @@ import type { RemindersPermission } from '@/core/services/reminders/reminders-se
 import { importReminders } from '@/core/store/reminders-actions';
 import { useAppStore } from '@/core/store/store-context';
 
-export type ImportStep =
+type ImportStep =
   | { name: 'checking' | 'intro' | 'prompting' | 'denied' | 'loading' | 'noLists' | 'failed' }
   | { name: 'choosing'; lists: ReminderList[] }
   | { name: 'importing'; lists: ReminderList[]; listIndex: number }

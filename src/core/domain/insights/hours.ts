@@ -2,7 +2,7 @@ import type { Completion } from '../completion';
 import { addDays, type LocalDate } from '../local-date';
 
 export const RECENT_DAY_COUNT = 28;
-export const HOURS_PER_DAY = 24;
+const HOURS_PER_DAY = 24;
 /** Insights and the suggested time need this many Completions, of any age. */
 export const MIN_COMPLETION_COUNT = 14;
 /** An observation or a suggested time needs this many Completions behind it. */

@@ -8,7 +8,7 @@ import {
   type HourTotal,
 } from './hours';
 
-export interface DayTotal {
+interface DayTotal {
   date: LocalDate;
   count: number;
 }

@@ -9,16 +9,17 @@ import { Card } from '@/ui/components/card';
 import { FadeIn } from '@/ui/motion';
 import { radius, spacing } from '@/ui/theme';
 
-interface ImportHeroProps {
+interface SceneCardProps {
   speechLines: Variants<string>;
-  reaction: PetReaction;
+  reaction?: PetReaction;
   title: string;
   subtitle: string;
+  /** Placed under the subtitle, with no padding. */
   children?: ReactNode;
 }
 
-/** The pet's scene above the step's heading. */
-export function ImportHero(props: ImportHeroProps): ReactElement {
+/** The pet's scene above a title and a subtitle. A sleeping pet says nothing. */
+export function SceneCard(props: SceneCardProps): ReactElement {
   const { speechLines, reaction, title, subtitle, children } = props;
   const mood = useMood();
   const today = useAppState((state) => state.moment.today);

@@ -1,0 +1,1 @@
+export { SceneCard } from './scene-card';
