@@ -31,7 +31,7 @@ export function EntryPhoto({ fileName, label }: { fileName: string; label: strin
       style={styles.frame}
     >
       <Image
-        alt=""
+        accessibilityLabel=""
         source={uri}
         recyclingKey={fileName}
         cachePolicy="memory"
