@@ -11,7 +11,7 @@ for (const scenario of ['typical', 'empty', 'vacation', 'lapsed'] as const) {
 test('you, scrolled to the end', async ({ page }) => {
   await openApp(page, 'typical', { path: '/you' });
   await page.getByText('Time off').hover();
-  await page.mouse.wheel(0, 2000);
+  await page.mouse.wheel(0, 5000);
   await captureScreen(page, 'you-end');
 });
 

@@ -22,13 +22,15 @@ interface Toggle extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   settingName: Extract<keyof Settings, `notify${string}`>;
 }
 
+const RUNDOWN_TOGGLE: Toggle = {
+  settingName: 'notifyRundown',
+  title: 'Morning rundown',
+  subtitle: 'Your top three for the day',
+  icon: Sunrise,
+};
+
+/** The toggles that follow the rundown and its time. */
 const TOGGLES: Toggle[] = [
-  {
-    settingName: 'notifyRundown',
-    title: 'Morning rundown',
-    subtitle: 'Your top three for the day',
-    icon: Sunrise,
-  },
   {
     settingName: 'notifyPromises',
     title: 'Kept promises',
@@ -65,6 +67,18 @@ export function NotificationSettings(): ReactElement {
   const footer = useAppState(selectFooter);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  function renderToggle({ settingName, ...rowProps }: Toggle): ReactElement {
+    return (
+      <SwitchRow
+        key={settingName}
+        {...rowProps}
+        isOn={settings[settingName] && !isDenied}
+        isDisabled={isDenied}
+        onChange={(isOn) => updateSettings(store, { [settingName]: isOn })}
+      />
+    );
+  }
+
   return (
     <>
       <NotificationPermissionNotice />
@@ -77,15 +91,7 @@ export function NotificationSettings(): ReactElement {
         />
       ) : null}
       <RowGroup title="Notifications" footer={footer}>
-        {TOGGLES.map(({ settingName, ...rowProps }) => (
-          <SwitchRow
-            key={settingName}
-            {...rowProps}
-            isOn={settings[settingName] && !isDenied}
-            isDisabled={isDenied}
-            onChange={(isOn) => updateSettings(store, { [settingName]: isOn })}
-          />
-        ))}
+        {renderToggle(RUNDOWN_TOGGLE)}
         <ListRow
           title="Rundown time"
           icon={AlarmClock}
@@ -93,6 +99,7 @@ export function NotificationSettings(): ReactElement {
           isDisabled={isDenied}
           onPress={() => setIsPickerOpen(true)}
         />
+        {TOGGLES.map(renderToggle)}
       </RowGroup>
       {isPickerOpen ? (
         <PickerSheet

@@ -70,6 +70,11 @@ it('shows the last day of a vacation', async () => {
   expect(screen.getByText('Away through Sun, Jan 17')).toBeOnTheScreen();
 });
 
+it('says that a feedback draft is saved', async () => {
+  await renderYou({}, buildData({ feedbackDraft: { category: 'idea', message: 'A scarf' } }));
+  expect(screen.getByText('Your draft is saved')).toBeOnTheScreen();
+});
+
 describe('notification settings', () => {
   it.each([
     ['Morning rundown', ['greeting', 'letter']],

@@ -5,12 +5,12 @@ import { NotificationSettings } from '@/features/notifications';
 import { PrivacyGroup } from '@/features/privacy';
 import { RemindersImportRow } from '@/features/reminders-import';
 import { PageHeader } from '@/ui/components/page-header';
-import { RowGroup } from '@/ui/components/row-group';
 import { Screen } from '@/ui/components/screen';
 import { ScrollContent } from '@/ui/components/scroll-content';
-import { AboutGroup } from './about-group';
+import { FeedbackGroup } from './feedback-group';
 import { PetProfileCard } from './pet-profile-card';
 import { VacationGroup } from './vacation-group';
+import { VersionFooter } from './version-footer';
 
 export function YouScreen(): ReactElement {
   return (
@@ -22,11 +22,11 @@ export function YouScreen(): ReactElement {
         <NotificationSettings />
         <MembershipGroup />
         <PrivacyGroup />
-        <RowGroup title="Import">
+        <DataGroup>
           <RemindersImportRow />
-        </RowGroup>
-        <DataGroup />
-        <AboutGroup />
+        </DataGroup>
+        <FeedbackGroup />
+        <VersionFooter />
       </ScrollContent>
     </Screen>
   );
