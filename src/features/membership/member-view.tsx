@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeMembership } from '@/core/domain/membership-summary';
 import { useAppState } from '@/core/store/store-context';
 import type { PetReaction } from '@/features/pet';
 import { Button } from '@/ui/components/button';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { playHaptic } from '@/ui/motion';
 import { spacing } from '@/ui/theme';
 import { PaywallLayout } from './paywall-layout';
@@ -26,10 +27,10 @@ export function MemberView({ petName, wasAsleep, onContinue }: MemberViewProps):
   const title = wasAsleep ? `${petName} is awake` : 'You’re all set';
   const message = `Your ${isTrial ? 'free trial' : 'membership'} is on. Thank you!\n${detail}`;
 
+  useAnnouncement(title);
   useEffect(() => {
     playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  }, []);
 
   return (
     <PaywallLayout

@@ -94,7 +94,7 @@ export function OfferView({ petName }: { petName: string }): ReactElement {
       message={message}
       footer={footer}
     >
-      {checkout.notice ? <Notice {...checkout.notice} /> : <BenefitList />}
+      {checkout.notice ? null : <BenefitList />}
       {offers ? null : <PlanCardsSkeleton />}
       {offers && !offer ? <Notice {...UNREACHABLE_NOTICE} title="Plans aren’t available" /> : null}
       {offers && offer ? (
@@ -105,6 +105,7 @@ export function OfferView({ petName }: { petName: string }): ReactElement {
           onSelect={({ productId }) => setSelectedId(productId)}
         />
       ) : null}
+      {checkout.notice ? <Notice {...checkout.notice} /> : null}
     </PaywallLayout>
   );
 }

@@ -11,7 +11,7 @@ interface PaywallLayoutProps {
   title: string;
   message: string;
   children?: ReactNode;
-  /** Fixed to the bottom edge. */
+  /** At the bottom edge while the content fits. It scrolls too, since large text makes it tall. */
   footer: ReactNode;
 }
 
@@ -19,8 +19,8 @@ export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
   const time = useAppState((state) => state.moment.time);
   const bottomInset = useSafeAreaInsets().bottom;
   return (
-    <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
+      <View style={styles.content}>
         <PetStage response={props.pet} skyTime={time} />
         <View style={styles.text}>
           <AppText
@@ -36,15 +36,16 @@ export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
           </AppText>
         </View>
         {props.children}
-      </ScrollView>
+      </View>
       <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.xs) }]}>
         {props.footer}
       </View>
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

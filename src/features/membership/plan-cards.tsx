@@ -48,7 +48,7 @@ function PlanCard({
         </View>
       ) : null}
       <View style={styles.titleRow}>
-        <AppText variant="label" style={styles.name}>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.name}>
           {PLAN_NAMES[period]}
         </AppText>
         <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>

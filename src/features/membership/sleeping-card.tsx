@@ -6,8 +6,7 @@ import { useAppState, useAppStore } from '@/core/store/store-context';
 import { returnFromVacation } from '@/core/store/vacation-actions';
 import { PetCard } from '@/features/pet';
 import { Button } from '@/ui/components/button';
-import { ListRow } from '@/ui/components/list-row';
-import { RowGroup } from '@/ui/components/row-group';
+import { Notice } from '@/ui/components/notice';
 import { spacing } from '@/ui/theme';
 import { openPaywall } from './open-paywall';
 
@@ -23,21 +22,13 @@ export function SleepingCard({ isVisible }: { isVisible?: boolean }): ReactEleme
         action={<Button isCompact icon={Sun} label="Wake up" onPress={openPaywall} />}
       />
       {isOnVacation ? (
-        <RowGroup>
-          <ListRow
-            icon={TreePalm}
-            tone="accent"
-            title="Vacation is on"
-            trailing={
-              <Button
-                isCompact
-                variant="secondary"
-                label="I’m back"
-                onPress={() => returnFromVacation(store)}
-              />
-            }
-          />
-        </RowGroup>
+        <Notice
+          icon={TreePalm}
+          title="Vacation is on"
+          message="You can end it without a membership."
+        >
+          <Button isCompact label="I’m back" onPress={() => returnFromVacation(store)} />
+        </Notice>
       ) : null}
     </View>
   );
