@@ -13,10 +13,11 @@ interface AbsenceTaskListProps {
 }
 
 function Separator(): ReactElement {
-  return <View style={useStyles().separator} />;
+  const styles = useStyles();
+  return <View style={styles.separator} />;
 }
 
-/** A card of rows for a sheet. It scrolls by itself, so what follows it stays in view. */
+/** A card of rows for a sheet. It scrolls by itself, also by keyboard, so what follows stays in view. */
 export function AbsenceTaskList(props: AbsenceTaskListProps): ReactElement {
   const { absenceTasks, maxHeightRatio, renderRow } = props;
   const windowHeight = useWindowDimensions().height;
@@ -29,6 +30,7 @@ export function AbsenceTaskList(props: AbsenceTaskListProps): ReactElement {
     return (
       <Card style={{ height: maxHeight }}>
         <FlashList
+          tabIndex={0}
           data={absenceTasks}
           keyExtractor={({ task }) => task.id}
           renderItem={({ item }) => renderRow(item)}
@@ -39,7 +41,7 @@ export function AbsenceTaskList(props: AbsenceTaskListProps): ReactElement {
   }
   return (
     <Card>
-      <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} style={{ maxHeight }}>
         {absenceTasks.map((absenceTask, index) => (
           <Fragment key={absenceTask.task.id}>
             {index > 0 ? <Separator /> : null}

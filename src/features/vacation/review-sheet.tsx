@@ -1,7 +1,7 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { AbsenceTask } from '@/core/domain/absence-tasks';
 import { formatCount } from '@/core/domain/format';
 import type { ReviewChoice } from '@/core/domain/return-review';
@@ -12,7 +12,7 @@ import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
 import { Chip } from '@/ui/components/chip';
 import { Sheet } from '@/ui/components/sheet';
-import { spacing } from '@/ui/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
 import { AbsenceTaskList } from './absence-task-list';
 import { AbsenceTaskRow } from './absence-task-row';
 import { useReviewSubmit } from './use-review-submit';
@@ -20,6 +20,8 @@ import { REVIEW_LINES } from './vacation-lines';
 
 /** Leaves room for the three choices on a 667-point screen. */
 const LIST_HEIGHT_RATIO = 0.34;
+/** With large text the list follows the choices, and the sheet scrolls to it. */
+const LARGE_TEXT_LIST_HEIGHT_RATIO = 0.6;
 /** With more tasks than this, spreading them is the emphasized choice. */
 const MAX_SINGLE_DAY_TASK_COUNT = 4;
 
@@ -28,6 +30,7 @@ export function ReviewSheet({ reviewTasks }: { reviewTasks: AbsenceTask[] }): Re
   const { isSubmitted, submitAnswer } = useReviewSubmit();
   const today = useAppState((state) => state.moment.today);
   const [skippedTaskIds, setSkippedTaskIds] = useState<string[]>([]);
+  const isTextLarge = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
   const isSpreadSuggested = reviewTasks.length > MAX_SINGLE_DAY_TASK_COUNT;
   if (isSubmitted) return null;
 
@@ -56,22 +59,28 @@ export function ReviewSheet({ reviewTasks }: { reviewTasks: AbsenceTask[] }): Re
     );
   }
 
+  const taskList = (
+    <AbsenceTaskList
+      absenceTasks={reviewTasks}
+      maxHeightRatio={isTextLarge ? LARGE_TEXT_LIST_HEIGHT_RATIO : LIST_HEIGHT_RATIO}
+      renderRow={renderRow}
+    />
+  );
+
   return (
     <Sheet title="Welcome back" isContentDraggable={false} onClose={() => submitChoice('leave')}>
       <View style={styles.intro}>
         <PetFace mood="happy" size={52} />
         <View style={styles.introText}>
-          <AppText variant="bodyMedium">{selectVariant(REVIEW_LINES, getDayIndex(today))}</AppText>
+          <AppText variant="bodyMedium" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {selectVariant(REVIEW_LINES, getDayIndex(today))}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {`${formatCount(reviewTasks.length, 'task')} came due while you were away.`}
           </AppText>
         </View>
       </View>
-      <AbsenceTaskList
-        absenceTasks={reviewTasks}
-        maxHeightRatio={LIST_HEIGHT_RATIO}
-        renderRow={renderRow}
-      />
+      {isTextLarge ? null : taskList}
       <View style={styles.choices}>
         <Button
           variant={isSpreadSuggested ? 'secondary' : 'primary'}
@@ -87,6 +96,7 @@ export function ReviewSheet({ reviewTasks }: { reviewTasks: AbsenceTask[] }): Re
         />
         <Button variant="plain" label="Leave as they are" onPress={() => submitChoice('leave')} />
       </View>
+      {isTextLarge ? taskList : null}
     </Sheet>
   );
 }
