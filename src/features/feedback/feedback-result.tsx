@@ -1,18 +1,18 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Eraser from 'lucide-react-native/icons/eraser';
+import MailX from 'lucide-react-native/icons/mail-x';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { FeedbackMail } from '@/core/domain/feedback-mail';
-import { getMood, type Mood } from '@/core/domain/mood';
-import type { AppState } from '@/core/store/app-store';
 import type { MailOutcome } from '@/core/store/feedback-actions';
-import { useAppState } from '@/core/store/store-context';
-import { Pet } from '@/features/pet';
+import { useMood } from '@/core/store/use-mood';
+import { DataHero } from '@/features/backup';
 import { AppText } from '@/ui/components/app-text';
 import { ListRow } from '@/ui/components/list-row';
 import { RowGroup } from '@/ui/components/row-group';
 import { ScrollContent } from '@/ui/components/scroll-content';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { FadeIn } from '@/ui/motion';
 import { spacing } from '@/ui/theme';
 import { MailFooter } from './mail-footer';
@@ -20,19 +20,11 @@ import { MailPreview } from './mail-preview';
 import { ThankYouScene } from './thank-you-scene';
 import type { FeedbackActions } from './use-feedback-actions';
 
-const PET_SIZE = 120;
-
 const TITLES: Record<MailOutcome['status'], string> = {
   opened: 'Thank you for writing',
   noAccount: 'Mail isn’t set up here',
   openFailed: 'Your mail app didn’t open',
 };
-
-/** The pet is glad of feedback at any score, but stays asleep or at the beach. */
-function selectFeedbackMood({ data, moment }: AppState): Mood {
-  const mood = getMood(data, moment.now);
-  return mood === 'sleeping' || mood === 'away' ? mood : 'happy';
-}
 
 function describeNextStep(outcome: MailOutcome): string {
   if (outcome.status === 'opened') {
@@ -57,7 +49,9 @@ export function FeedbackResult({
   actions,
   onClose,
 }: FeedbackResultProps): ReactElement {
-  const mood = useAppState(selectFeedbackMood);
+  const mood = useMood();
+  // These two moods are states. Any other depends on the score, which this screen ignores.
+  const pausedMood = mood === 'sleeping' || mood === 'away' ? mood : undefined;
   const title = TITLES[outcome.status];
   const nextStep = describeNextStep(outcome);
   const isOpened = outcome.status === 'opened';
@@ -65,9 +59,7 @@ export function FeedbackResult({
     ? { label: 'Done', onPress: onClose }
     : { label: 'Try another mail app', onPress: actions.openOtherMailApp };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${nextStep}`);
-  }, [title, nextStep]);
+  useAnnouncement(`${title}. ${nextStep}`);
 
   function clearAndClose(): void {
     actions.clearMessage();
@@ -80,23 +72,21 @@ export function FeedbackResult({
         <MailFooter {...primaryButton} isLoading={actions.isOpening} onCopy={actions.copyBody} />
       }
     >
-      <FadeIn key={outcome.status} style={styles.summary}>
-        {isOpened ? (
-          <ThankYouScene mood={mood} />
-        ) : (
-          <View style={styles.pet}>
-            <Pet mood={mood} size={PET_SIZE} />
+      {isOpened ? (
+        <FadeIn style={styles.summary}>
+          <ThankYouScene mood={pausedMood ?? 'happy'} />
+          <View style={styles.text}>
+            <AppText role="heading" variant="heading" isCentered>
+              {title}
+            </AppText>
+            <AppText color="textSecondary" isCentered>
+              {nextStep}
+            </AppText>
           </View>
-        )}
-        <View style={styles.text}>
-          <AppText role="heading" variant="heading" isCentered>
-            {title}
-          </AppText>
-          <AppText color="textSecondary" isCentered>
-            {nextStep}
-          </AppText>
-        </View>
-      </FadeIn>
+        </FadeIn>
+      ) : (
+        <DataHero mood={pausedMood ?? 'calm'} icon={MailX} title={title} message={nextStep} />
+      )}
       <RowGroup>
         {isOpened ? (
           <ListRow
@@ -122,6 +112,5 @@ export function FeedbackResult({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  pet: { alignItems: 'center' },
   text: { gap: spacing.xxs, paddingHorizontal: spacing.xs },
 });

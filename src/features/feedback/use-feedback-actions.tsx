@@ -35,7 +35,7 @@ export function useFeedbackActions(mail: FeedbackMail): FeedbackActions {
   const [isOpening, setIsOpening] = useState(false);
 
   function showStatus(toast: Toast): void {
-    // Above the keyboard, the toast would cover the footer's buttons.
+    // Above the keyboard, the toast would cover the message field on a small phone.
     Keyboard.dismiss();
     showToast(toast);
   }

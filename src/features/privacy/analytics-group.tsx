@@ -9,7 +9,7 @@ import { AnalyticsRow } from './analytics-row';
 import { EVENT_LABELS } from './privacy-topics';
 
 const SENDING_NOTE =
-  'These totals are sent to us when you next open the app, with no name, ID, cookie or anything you wrote. As with any web request, our server sees your IP address, language, and app and system versions. Switching off erases what is waiting.';
+  'The waiting totals are sent to us when you next open the app, with no name, ID, cookie or anything you wrote. As with any web request, our server sees your IP address, language, and app and system versions. Switching off erases what is waiting.';
 const NOT_SENDING_NOTE = 'This version of the app counts and sends nothing, even with this on.';
 
 /** The switch, and every event with the count that is waiting to be sent. */
@@ -22,9 +22,9 @@ export function AnalyticsGroup(): ReactElement {
       <View style={styles.table}>
         <View style={styles.row}>
           <AppText variant="label" style={styles.label}>
-            The full list
+            Everything counted
           </AppText>
-          <AppText variant="label">Waiting to send</AppText>
+          <AppText variant="label">Waiting</AppText>
         </View>
         {ANALYTICS_EVENTS.map((event) => (
           <View

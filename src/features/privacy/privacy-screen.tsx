@@ -1,6 +1,6 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { Pet } from '@/features/pet';
-import { EmptyState } from '@/ui/components/empty-state';
+import { DataHero } from '@/features/backup';
 import { ListRow } from '@/ui/components/list-row';
 import { RowGroup } from '@/ui/components/row-group';
 import { Screen } from '@/ui/components/screen';
@@ -23,8 +23,9 @@ export function PrivacyScreen(): ReactElement {
     <Screen>
       <StackHeader title="Your privacy" />
       <ScrollContent>
-        <EmptyState
-          illustration={<Pet mood="happy" size={132} />}
+        <DataHero
+          mood="happy"
+          icon={ShieldCheck}
           title="What you write stays yours"
           message="There’s no account. We can’t read your tasks, letters or journal, and they’re never used for ads or shown to anyone."
         />

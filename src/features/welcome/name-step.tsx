@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RestoreFromExportLink } from '@/features/backup';
 import { Icon } from '@/ui/components/icon';
 import { TextField } from '@/ui/components/text-field';
-import { sizes, spacing, typography } from '@/ui/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from '@/ui/theme';
 import { StepQuestion } from './step-question';
 
 interface NameStepProps {
@@ -42,6 +42,7 @@ export function NameStep({ name, error, onChange, onSubmit }: NameStepProps): Re
           spellCheck={false}
           returnKeyType="next"
           selectTextOnFocus
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.input}
         />
         <View style={styles.icon}>

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/ui/components/app-text';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { FadeIn } from '@/ui/motion';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
 
@@ -13,7 +14,7 @@ interface StepQuestionProps {
 
 export function StepQuestion({ title, description, children }: StepQuestionProps): ReactElement {
   // VoiceOver's focus stays on the bottom button when the step changes.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <FadeIn style={[styles.question, Boolean(description) && styles.spacious]}>
