@@ -55,7 +55,7 @@ function BillingTerms({ offer }: { offer?: Offer }): ReactElement {
   );
 }
 
-/** The Paywall for a user with no subscription. */
+/** The Paywall for a user with no subscription. A notice takes the space of the benefits. */
 export function OfferView({ petName }: { petName: string }): ReactElement {
   const isAsleep = useAppState(({ data, moment }) => !hasAccess(data, moment.now));
   const message = useAppState(selectMessage);

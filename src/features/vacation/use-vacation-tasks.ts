@@ -6,7 +6,7 @@ import { useAppState, useAppStore } from '@/core/store/store-context';
 import { rescheduleTasks } from '@/core/store/task-actions';
 import { useShowToast } from '@/ui/components/toast-context';
 
-export interface VacationTasks {
+interface VacationTasks {
   absenceTasks: AbsenceTask[];
   /** "Move to Mon, Jan 18". */
   moveLabel: string;

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { buildData, buildMoment, buildTask, MONDAY_MORNING } from '@test/builders';
 import { advanceTimers, readSavedData, relaunchApp, renderApp } from '@test/render-app';
 import { setLocalTime } from '@test/test-store';
@@ -224,6 +225,16 @@ describe('the welcome-back sheet', () => {
     pressButton('Undo');
     expect(await readDueDates(services)).toEqual(['2027-01-12', '2027-01-15']);
     expect(querySheet()).toBeOnTheScreen();
+  });
+
+  it.each([
+    [1, ['Call', 'Move to today']],
+    [2, ['Move to today', 'Call']],
+  ])('orders the tasks and the choices at fontScale %d', async (fontScale, expectedTexts) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+    await renderReturn(buildAwayData([CALL]));
+    const texts = getSheetQueries().getAllByText(/^(Call|Move to today)$/);
+    expect(texts.map(({ props }) => props.children)).toEqual(expectedTexts);
   });
 
   it('mounts only the visible rows of 350 tasks', async () => {

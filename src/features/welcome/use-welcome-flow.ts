@@ -12,11 +12,11 @@ import { playHaptic } from '@/ui/motion';
 
 export const WELCOME_STEPS = ['name', 'time', 'permission'] as const;
 /** The membership offer follows the numbered steps. */
-export type WelcomeStep = (typeof WELCOME_STEPS)[number] | 'offer';
+type WelcomeStep = (typeof WELCOME_STEPS)[number] | 'offer';
 
 const nameFormSchema = z.object({ name: petNameInputSchema });
 
-export interface WelcomeFlow {
+interface WelcomeFlow {
   step: WelcomeStep;
   /** The text of the name field, which is valid after the first step. */
   name: string;
