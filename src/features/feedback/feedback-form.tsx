@@ -9,6 +9,7 @@ import {
   type FeedbackDraft,
 } from '@/core/domain/feedback-draft';
 import type { FeedbackMail } from '@/core/domain/feedback-mail';
+import { formatNumber } from '@/core/domain/format';
 import { countCharacters } from '@/core/domain/text';
 import { updateFeedbackDraft } from '@/core/store/feedback-actions';
 import { useAppStore } from '@/core/store/store-context';
@@ -30,9 +31,7 @@ interface FeedbackFormProps {
 }
 
 function formatCounter(message: string): string {
-  return [countCharacters(message.trim()), MAX_FEEDBACK_LENGTH]
-    .map((count) => count.toLocaleString('en-US'))
-    .join(' / ');
+  return `${formatNumber(countCharacters(message.trim()))} / ${formatNumber(MAX_FEEDBACK_LENGTH)}`;
 }
 
 /** The store holds the values, so that every keystroke is saved. The form only validates them. */
