@@ -5,7 +5,7 @@ import type { Moment, Timestamp } from './moment';
 import { findRecord, removeRecord } from './records';
 
 /** How long the photo of a deleted or changed entry is kept: twice the duration of the undo toast. */
-export const PHOTO_RETENTION_MS = 10_000;
+const PHOTO_RETENTION_MS = 10_000;
 
 /** Replaces, adds or removes the entry with `entryId`, and keeps `unusedPhotos` in step with it. */
 function replaceEntry(

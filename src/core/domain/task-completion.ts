@@ -52,7 +52,7 @@ export function applyCompletion(
 }
 
 /** Only the latest Completion of a task that has not been deleted can be reverted. */
-export function canRevertCompletion(data: AppData, completion: Completion): boolean {
+function canRevertCompletion(data: AppData, completion: Completion): boolean {
   const task = findRecord(data.tasks, completion.taskId);
   if (!task || task.status === 'deleted') return false;
   return data.completions.findLast(({ taskId }) => taskId === task.id)?.id === completion.id;

@@ -47,7 +47,7 @@ type RepeatChanges = Partial<
 >;
 
 /** The whole number from 1 to `max` in `text`, or undefined for any other text. */
-export function parsePositiveInteger(text: string, max: number): number | undefined {
+function parsePositiveInteger(text: string, max: number): number | undefined {
   const value = /^\d+$/.test(text.trim()) ? Number(text) : 0;
   return value >= 1 && value <= max ? value : undefined;
 }

@@ -50,7 +50,7 @@ export function selectOpenTasks(tasks: readonly Task[]): readonly Task[] {
 }
 
 /** Whether `task` is open and its current occurrence is before `today`. */
-export function isOverdue(task: Task, today: LocalDate): boolean {
+function isOverdue(task: Task, today: LocalDate): boolean {
   return task.status === 'open' && (getOccurrenceDate(task, today) ?? today) < today;
 }
 
