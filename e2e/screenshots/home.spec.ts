@@ -60,6 +60,7 @@ test('home with 200 tasks due', async ({ page }) => {
 
 test('home with many earlier tasks', async ({ page }) => {
   await openApp(page, 'large-dataset');
+  await captureScreen(page, 'home-large-dataset');
   await scrollList(page, 20_000);
   await scrollList(page, 20_000);
   await captureScreen(page, 'home-earlier');
