@@ -72,9 +72,7 @@ export function ReviewSheet({ reviewTasks }: { reviewTasks: AbsenceTask[] }): Re
       <View style={styles.intro}>
         <PetFace mood="happy" size={52} />
         <View style={styles.introText}>
-          <AppText variant="bodyMedium" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-            {selectVariant(REVIEW_LINES, getDayIndex(today))}
-          </AppText>
+          <AppText variant="bodyMedium">{selectVariant(REVIEW_LINES, getDayIndex(today))}</AppText>
           <AppText variant="caption" color="textSecondary">
             {`${formatCount(reviewTasks.length, 'task')} came due while you were away.`}
           </AppText>
