@@ -13,6 +13,9 @@ export interface CollectionReadResult<Name extends CollectionName> {
 const collectionSchemas: { [Name in CollectionName]: z.ZodMiniType<AppData[Name], AppData[Name]> } =
   appDataSchema.shape;
 
+/** A compiled validator is about ten times faster, which repays compiling from about this size. */
+const MIN_COMPILED_RECORD_COUNT = 200;
+
 /** Returns undefined for invalid JSON. */
 export function parseJson(payload: string): unknown {
   try {
@@ -39,8 +42,9 @@ export function validateCollection<Name extends CollectionName>(
   name: Name,
   value: unknown,
 ): CollectionReadResult<Name> {
-  // The compiled validator is about ten times faster than the default one on large collections.
-  const schema: z.ZodMiniType<AppData[Name], AppData[Name]> = z.compile(collectionSchemas[name]);
+  const isLarge = Array.isArray(value) && value.length >= MIN_COMPILED_RECORD_COUNT;
+  const baseSchema: z.ZodMiniType<AppData[Name], AppData[Name]> = collectionSchemas[name];
+  const schema = isLarge ? z.compile(baseSchema) : baseSchema;
   if (z.validate(schema, value)) return { value };
   const records = Array.isArray(value) && value.filter((record) => z.validate(schema, [record]));
   const result = schema.safeParse(records);
