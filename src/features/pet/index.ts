@@ -1,9 +1,6 @@
-export type { Flower } from './art/flowers';
-export { formatMoodLabel } from './mood-label';
 export type { PetReaction } from './motion/reactions';
 export { Pet } from './pet';
 export { PetCard } from './pet-card';
 export { PetFace } from './pet-face';
 export { PetScene } from './pet-scene';
 export { PetStage, type PetResponse } from './pet-stage';
-export { SpeechBubble } from './speech-bubble';
