@@ -40,6 +40,6 @@ export async function pressDevControls(page: Page, ...labels: string[]) {
   await page.getByRole('button', { name: 'Close dev panel' }).click();
 }
 
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
+export async function openTab(page: Page, name: string, options?: { delay: number }) {
+  await page.getByRole('tab', { name }).click(options);
 }
