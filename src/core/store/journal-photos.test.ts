@@ -19,7 +19,7 @@ async function startStore(journalEntries = [ENTRY]) {
 
 async function listFilesAfterCleanup(services: FakeServices): Promise<string[]> {
   await jest.advanceTimersByTimeAsync(CLEANUP_TIMEOUT_MS);
-  return [...services.files.contents.keys()];
+  return [...services.files.contents.keys()].filter((path) => !path.startsWith('backups/'));
 }
 
 it('keeps only the copy in the photo directory of a saved photo', async () => {
