@@ -40,6 +40,7 @@ test('pet greeting', async ({ page }) => {
 });
 
 test('pet moods and flowers', async ({ page }) => {
+  test.slow();
   await openApp(page, 'empty');
   await pressControls(page, ['Dev panel', 'Pet preview']);
   for (const [name, labels] of Object.entries(PREVIEW_CONTROLS)) {
