@@ -4,6 +4,7 @@ import type { AppData } from '@/core/domain/app-data';
 import { isWelcomeDone } from '@/core/domain/settings';
 import { hasProblem } from '@/core/domain/storage-problem';
 import type { AppStore } from './app-store';
+import { updateDataWithoutActivity } from './update-data';
 
 /** Settings that did not load can have held an opt-out. */
 function isCountingAllowed({ settings, storageProblems }: AppData): boolean {
@@ -12,9 +13,8 @@ function isCountingAllowed({ settings, storageProblems }: AppData): boolean {
   );
 }
 
-/** This is not activity of the user, so it does not go through `updateData`. */
 function setCounts(store: AppStore, analyticsCounts: EventCounts): void {
-  store.setState(({ data }) => ({ data: { ...data, analyticsCounts } }));
+  updateDataWithoutActivity(store, (data) => ({ ...data, analyticsCounts }));
 }
 
 /** Runs on each update, because a coalesced call could not tell one action from the next. */

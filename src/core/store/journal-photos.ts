@@ -1,4 +1,3 @@
-import type { AppData } from '@/core/domain/app-data';
 import {
   holdDraftPhoto,
   releaseDraftPhotos,
@@ -7,18 +6,16 @@ import {
 import { removeRecord } from '@/core/domain/records';
 import type { AppStore } from './app-store';
 import { subscribeToData } from './subscribe-to-data';
+import { updateDataWithoutActivity } from './update-data';
 
 const CLEANUP_DELAY_MS = 1000;
-
-/** Bookkeeping, which unlike `updateData` does not count as activity by the user. */
-function setData(store: AppStore, update: (data: AppData) => AppData): void {
-  store.setState(({ data }) => ({ data: update(data) }));
-}
 
 /** Schedules the deletion of those among `fileNames` that were imported and not saved. */
 export function discardDraftPhotos(store: AppStore, fileNames: string[]): void {
   if (fileNames.length === 0) return;
-  setData(store, (data) => releaseDraftPhotos(data, fileNames, store.services.clock.getNow()));
+  updateDataWithoutActivity(store, (data) =>
+    releaseDraftPhotos(data, fileNames, store.services.clock.getNow()),
+  );
 }
 
 /**
@@ -30,7 +27,7 @@ export async function importPhoto(store: AppStore): Promise<string | undefined> 
   const uri = await photoPicker.pickPhoto();
   if (uri === undefined) return undefined;
   const fileName = `${createId()}.jpg`;
-  setData(store, (data) => holdDraftPhoto(data, fileName));
+  updateDataWithoutActivity(store, (data) => holdDraftPhoto(data, fileName));
   try {
     try {
       // The name is stored before the file exists, so a crash cannot leave an untracked file.
@@ -56,7 +53,7 @@ async function deleteRemovablePhotos(store: AppStore): Promise<void> {
   for (const fileName of fileNames) {
     if (!selectRemovablePhotos(store.getState().data, clock.getNow()).includes(fileName)) continue;
     await files.delete('photos', fileName);
-    setData(store, (current) => ({
+    updateDataWithoutActivity(store, (current) => ({
       ...current,
       unusedPhotos: removeRecord(current.unusedPhotos, fileName),
     }));

@@ -1,13 +1,10 @@
 import { applyDueLetters, listDueWeeks } from '@/core/domain/letters/due-letters';
 import { findRecord, updateRecord } from '@/core/domain/records';
 import { readMoment, type AppStore } from './app-store';
-import { updateData } from './update-data';
+import { updateData, updateDataWithoutActivity } from './update-data';
 
-/** This is not activity of the user, so it does not go through `updateData`. */
 export function writeDueLetters(store: AppStore): void {
-  const { data, moment } = store.getState();
-  const updatedData = applyDueLetters(data, moment);
-  if (updatedData !== data) store.setState({ data: updatedData });
+  updateDataWithoutActivity(store, (data) => applyDueLetters(data, store.getState().moment));
 }
 
 /** Whether the letter exists or is about to be written. A notification's tap can precede it. */

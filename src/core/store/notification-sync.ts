@@ -13,6 +13,7 @@ import { diffSchedule, type ScheduleDiff } from '@/core/domain/notifications/sch
 import type { NotificationService } from '@/core/services/notifications/notification-service';
 import { readMoment, type AppStore } from './app-store';
 import { subscribeToData } from './subscribe-to-data';
+import { updateDataWithoutActivity } from './update-data';
 
 /** Long enough for the frames that show the change to be drawn first. */
 export const NOTIFICATION_SYNC_DELAY_MS = 250;
@@ -22,16 +23,14 @@ interface SyncResult {
   hasFailed: boolean;
 }
 
-/** This is not activity of the user, so it does not go through `updateData`. */
 function updateNotificationState(
   store: AppStore,
   update: (state: NotificationState) => NotificationState,
 ): void {
-  const { data } = store.getState();
-  const notificationState = update(data.notificationState);
-  if (notificationState !== data.notificationState) {
-    store.setState({ data: { ...data, notificationState } });
-  }
+  updateDataWithoutActivity(store, (data) => {
+    const notificationState = update(data.notificationState);
+    return notificationState === data.notificationState ? data : { ...data, notificationState };
+  });
 }
 
 async function refreshPermission(store: AppStore): Promise<void> {

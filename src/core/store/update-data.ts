@@ -23,6 +23,19 @@ export function updateData(
   return data !== currentData;
 }
 
+/**
+ * Applies a change that the app makes by itself. Unlike `updateData`, it neither advances the time
+ * nor counts as activity. No subscriber runs if `update` returns `data` itself.
+ */
+export function updateDataWithoutActivity(
+  store: AppStore,
+  update: (data: AppData) => AppData,
+): void {
+  const { data } = store.getState();
+  const updatedData = update(data);
+  if (updatedData !== data) store.setState({ data: updatedData });
+}
+
 /** Brings everything that depends on the time up to date. */
 export function refreshTime(store: AppStore): void {
   updateData(store, (data) => data);

@@ -14,6 +14,7 @@ import { parseJson } from '@/core/storage/read-collection';
 import type { AppStore } from './app-store';
 import { recordPetting } from './pet-actions';
 import { completeTask } from './task-actions';
+import { updateDataWithoutActivity } from './update-data';
 
 export interface ParsedEventFile {
   name: string;
@@ -39,11 +40,6 @@ function isAwaitingRecovery(data: AppData, { at, generation, taskId }: WidgetEve
   return hasProblem(problems, 'tasks') && taskId !== undefined && !findRecord(data.tasks, taskId);
 }
 
-/** This is not activity of the user, so it does not go through `updateData`. */
-function mergeData(store: AppStore, changes: Partial<AppData>): void {
-  store.setState(({ data }) => ({ data: { ...data, ...changes } }));
-}
-
 function applyEvent(store: AppStore, event: WidgetEvent): void {
   const { data } = store.getState();
   // Access is checked here because a refusal inside `completeTask` opens the Paywall.
@@ -57,7 +53,10 @@ function applyEvent(store: AppStore, event: WidgetEvent): void {
   // An event older than the last update has moved these back, and that decay would count twice.
   if (event.at < data.pet.lastUpdated) {
     const { lastUpdated, lastActiveAt } = data.pet;
-    mergeData(store, { pet: { ...store.getState().data.pet, lastUpdated, lastActiveAt } });
+    updateDataWithoutActivity(store, (current) => ({
+      ...current,
+      pet: { ...current.pet, lastUpdated, lastActiveAt },
+    }));
   }
 }
 
@@ -79,5 +78,6 @@ export function applyPendingWidgetEvents(store: AppStore): void {
   }
   if (handledIds.size === previousCount) return;
   const eventIds = events.map(({ id }) => id).filter((id) => handledIds.has(id));
-  mergeData(store, { widgetState: recordHandledEvents(data.widgetState, eventIds) });
+  const widgetState = recordHandledEvents(data.widgetState, eventIds);
+  updateDataWithoutActivity(store, (current) => ({ ...current, widgetState }));
 }
