@@ -7,7 +7,7 @@ export const storageProblemSchema = z.object({
   /**
    * `corrupt` and `invalid-records`: the payload was copied to a `.bak` key.
    * `unavailable`: no copy exists, so the collection's key is not written.
-   * `missing`: the key is gone, though a backup has the collection.
+   * `missing`: the key is gone, though it was stored.
    */
   kind: z.enum(['corrupt', 'invalid-records', 'unavailable', 'missing']),
 });

@@ -7,7 +7,8 @@ import {
 import { EXPORTED_NAMES } from '@/core/domain/exported-data';
 import { repairLists } from '@/core/domain/list-repair';
 import type { Moment } from '@/core/domain/moment';
-import { isUnavailable, type StorageProblem } from '@/core/domain/storage-problem';
+import { isWelcomeDone } from '@/core/domain/settings';
+import { hasProblem, isUnavailable, type StorageProblem } from '@/core/domain/storage-problem';
 import type { FileService } from '@/core/services/files/file-service';
 import type { KeyValueStorage } from '@/core/services/key-value-storage/key-value-storage';
 import { findLostCollections } from './backups';
@@ -75,18 +76,31 @@ function updateProblems(
   });
 }
 
-/** The problems of collections whose key is gone though a backup has them. */
-async function findMissingProblems(
-  files: FileService,
+/** The collections whose key is gone, less those that already have a problem. */
+function listMissingNames(
   statuses: CollectionStatus[],
-  knownProblems: StorageProblem[],
-): Promise<StorageProblem[]> {
-  const missingNames = EXPORTED_NAMES.filter(
-    (name) =>
-      statuses.some((status) => status.name === name && !status.isStored) &&
-      !knownProblems.some(({ id }) => id === name),
-  );
-  return (await findLostCollections(files, missingNames)).map((id) => ({ id, kind: 'missing' }));
+  problems: StorageProblem[],
+): CollectionName[] {
+  return statuses
+    .filter(({ name, isStored }) => !isStored && !hasProblem(problems, name))
+    .map(({ name }) => name);
+}
+
+/** The collections among `missingNames` that are known to have been stored. */
+async function findLostNames(
+  missingNames: CollectionName[],
+  data: AppData,
+  pendingChanges: Changes,
+  files?: FileService,
+): Promise<CollectionName[]> {
+  const exportedNames = EXPORTED_NAMES.filter((name) => missingNames.includes(name));
+  const lostNames = files ? await findLostCollections(files, exportedNames) : [];
+  // No backup has the membership, but it is stored from the first launch, before the welcome flow.
+  const isMembershipLost =
+    missingNames.includes('membership') &&
+    !pendingChanges.membership &&
+    isWelcomeDone(data.settings);
+  return isMembershipLost ? [...lostNames, 'membership'] : lostNames;
 }
 
 /**
@@ -113,8 +127,10 @@ export async function loadData(
   const otherNames = COLLECTION_NAMES.filter((name) => name !== 'storageProblems');
   const statuses = [problemsStatus, ...(await Promise.all(otherNames.map(loadByName)))];
   const storageProblems = updateProblems(storedData.storageProblems, statuses);
-  if (files) storageProblems.push(...(await findMissingProblems(files, statuses, storageProblems)));
-  if (!validChanges || storedData.storageProblems.some(({ id }) => id === PENDING_CHANGES_KEY))
+  const missingNames = listMissingNames(statuses, storageProblems);
+  for (const id of await findLostNames(missingNames, storedData, storedChanges, files))
+    storageProblems.push({ id, kind: 'missing' });
+  if (!validChanges || hasProblem(storedData.storageProblems, PENDING_CHANGES_KEY))
     storageProblems.push({ id: PENDING_CHANGES_KEY, kind: 'corrupt' });
   const data = { ...repairLists(storedData, moment.now), storageProblems };
 

@@ -1,4 +1,4 @@
-import { applyEntitlement } from '@/core/domain/entitlement';
+import { applyEntitlement, isMembershipLost } from '@/core/domain/entitlement';
 import { isSubscribed, type Entitlement } from '@/core/domain/membership';
 import type { PurchaseResult } from '@/core/services/membership/membership-service';
 import type { AppStore } from './app-store';
@@ -15,7 +15,10 @@ function saveEntitlement(store: AppStore, entitlement: Entitlement): void {
   latestRefreshes.delete(store);
   // A transaction update can precede the foreground event, and with it the widget events.
   applyEventsAndRefresh(store);
+  const wasMembershipLost = isMembershipLost(store.getState().data);
   updateData(store, (data, moment) => applyEntitlement(data, entitlement, moment));
+  // Widget events wait while the cached membership is lost.
+  if (wasMembershipLost) applyEventsAndRefresh(store);
 }
 
 /** Never rejects: if the App Store cannot be reached, the cached entitlement decides access. */

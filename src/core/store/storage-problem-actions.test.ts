@@ -1,9 +1,11 @@
 import type { AppData } from '@/core/domain/app-data';
 import { selectCompletedEntries } from '@/core/domain/completed-entries';
-import { DAY_MS, MINUTE_MS } from '@/core/domain/local-date';
+import { DAY_MS } from '@/core/domain/local-date';
+import type { FakeServices } from '@dev/fake-services';
+import type { FakeStorage } from '@dev/storage.fake';
 import { buildCompletion, buildData, buildMoment, buildTask } from '@test/builders';
 import { launchStore, relaunchStore, type RunningApp } from '@test/running-app';
-import { createTestServices, setLocalTime } from '@test/test-store';
+import { createTestServices, loadStoredData, setLocalTime } from '@test/test-store';
 import { buildWidgetEvent } from '@test/widget';
 import { recordPetting } from './pet-actions';
 import { finishWelcome } from './settings-actions';
@@ -84,28 +86,51 @@ describe('lost completions', () => {
   });
 });
 
-describe('a lost membership', () => {
+describe.each<[string, (storage: FakeStorage) => Promise<void>]>([
+  ['corrupt', (storage) => storage.setItem('membership', CORRUPT_PAYLOAD)],
+  ['gone', (storage) => storage.removeItem('membership')],
+])('a membership whose key is %s', (_, damageKey) => {
   const welcomeDoneAt = buildMoment('2027-01-11 09:00').now - 30 * DAY_MS;
-  const data = buildData({ tasks: [buildTask()], settings: { welcomeDoneAt } });
+  const widgetCompletion = buildWidgetEvent('2027-01-11 10:00', {
+    type: 'completion',
+    taskId: 'Water the plants',
+    generation: String(welcomeDoneAt),
+  });
+  let services: FakeServices;
+
+  beforeEach(async () => {
+    services = await createTestServices(
+      buildData({ tasks: [buildTask()], settings: { welcomeDoneAt } }),
+    );
+    await damageKey(services.storage);
+    setLocalTime('2027-01-11 11:00');
+  });
 
   it('is read again, with no return from a lapse', async () => {
-    await launchWithCorruptKey(data, 'membership');
+    app = await launchStore(services);
     expect([getData().membership.status, getData().pet.lastReturn]).toEqual(['active', undefined]);
   });
 
   it('does not cost a widget completion', async () => {
-    const services = await createTestServices(data);
-    await services.storage.setItem('membership', CORRUPT_PAYLOAD);
-    services.widgetStore.writeEvent(
-      buildWidgetEvent('2027-01-11 10:00', {
-        type: 'completion',
-        taskId: 'Water the plants',
-        generation: String(welcomeDoneAt),
-      }),
-    );
-    setLocalTime('2027-01-11 11:00');
+    services.widgetStore.writeEvent(widgetCompletion);
     app = await launchStore(services);
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
     expect(getData().completions).toMatchObject([{ via: 'widget', hourOfDay: 10 }]);
   });
+
+  it('keeps a widget completion until the App Store can be reached', async () => {
+    services.widgetStore.writeEvent(widgetCompletion);
+    services.membership.state.setState({ isUnreachable: true });
+    app = await launchStore(services);
+    await relaunchStore(app);
+    services.membership.state.setState({ isUnreachable: false });
+    await relaunchStore(app);
+    expect(getData().completions).toMatchObject([{ via: 'widget', hourOfDay: 10 }]);
+  });
+});
+
+it('reports no lost membership when only the pending changes of the first launch were written', async () => {
+  app = await launchStore(await createTestServices());
+  finishWelcome(app.store, 'Mochi', '08:00');
+  await app.store.writer.writeChanges(getData());
+  expect((await loadStoredData(app.services)).storageProblems).toEqual([]);
 });
