@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { EXPORTED_NAMES, exportedDataSchema, type ExportedData } from '@/core/domain/exported-data';
-import { timestampSchema, type Timestamp } from '@/core/domain/moment';
+import { DAY_MS, type LocalDate } from '@/core/domain/local-date';
+import { timestampSchema, toUtcTimestamp, type Timestamp } from '@/core/domain/moment';
 import { ExportFileError } from './export-file-error';
 import { FORMAT_VERSION } from './keys';
 import { parseJson } from './read-collection';
@@ -75,6 +76,24 @@ function assertUniqueIds(data: ExportedData): void {
   }
 }
 
+/** Whether `timestamp` can fall on `date` in some time zone. */
+function isNearDate(timestamp: Timestamp, date: LocalDate): boolean {
+  return Math.abs(timestamp - toUtcTimestamp(date, '12:00')) < 2 * DAY_MS;
+}
+
+/**
+ * Seconds read as January 1970, which a wrong clock can also write, so no range check can tell them
+ * apart. But a Completion takes `completedAt` and `localDate` from the same clock.
+ */
+function assertMillisecondTimestamps({ completions }: ExportedData): void {
+  const index = completions.findIndex(
+    ({ completedAt, localDate }) =>
+      isNearDate(completedAt * 1000, localDate) && !isNearDate(completedAt, localDate),
+  );
+  if (index >= 0)
+    throw new ExportFileError({ cause: 'invalid', path: ['completions', index, 'completedAt'] });
+}
+
 /** Drops unknown properties. Throws `ExportFileError` unless every record is valid. */
 export function parseExport(text: string): ExportDocument {
   const { exportedAt, data } = parseEnvelope(text);
@@ -82,5 +101,6 @@ export function parseExport(text: string): ExportDocument {
   if (!result.success)
     throw new ExportFileError({ cause: 'invalid', path: result.error.issues[0]?.path ?? [] });
   assertUniqueIds(result.data);
+  assertMillisecondTimestamps(result.data);
   return { exportedAt, data: result.data };
 }
