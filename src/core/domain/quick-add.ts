@@ -33,6 +33,8 @@ interface Reference {
 const MAX_PARSED_LENGTH = MAX_TITLE_LENGTH * 4;
 /** With no am or pm, an hour below this one is read as afternoon. */
 const EARLIEST_MORNING_HOUR = 7;
+/** With "night" and no am or pm, 12 and an hour below this one are after midnight. */
+const NIGHT_END_HOUR = 5;
 
 interface ChronoValue {
   date: LocalDate;
@@ -69,7 +71,10 @@ function parseTimePhrase(
   const value = parseWithChrono(`at ${time}`, reference.today, '00:00');
   if (!value?.hasTime) return undefined;
   const hour = getHour(value.time);
-  if (hour >= 12 || /^0|[ap]\.?m/.test(time)) return value.time;
+  if (hour > 12 || /^0|[ap]\.?m/.test(time)) return value.time;
+  // "Tonight at 12" and "Friday night at 1" fall on the day after the one that they name.
+  if (/night/.test(date + repeat) && hour % 12 < NIGHT_END_HOUR) return undefined;
+  if (hour === 12) return value.time;
 
   const afternoonTime = toLocalTime(hour + 12, getMinute(value.time));
   if (/morning/.test(date + repeat)) return value.time;
