@@ -18,11 +18,8 @@ export function ClockSection({ services: { clock, lifecycle } }: SectionProps): 
   const { offsetMs, timeZone } = useStore(clock.state);
   const { today, time } = readMoment(clock);
 
-  /** The change happens while the app is in the background, as it would on a phone. */
   function changeClock(changes: { offsetMs?: number; timeZone?: string }): void {
-    lifecycle.emit(false);
-    clock.state.setState(changes);
-    lifecycle.emit(true);
+    lifecycle.runInBackground(() => clock.state.setState(changes));
   }
 
   return (

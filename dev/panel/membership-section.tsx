@@ -35,9 +35,9 @@ export function MembershipSection({ services }: SectionProps): ReactElement {
   function moveClockPastGracePeriod(): void {
     const accessEnd = (entitlement.expiresAt ?? 0) + GRACE_PERIOD_DAYS * DAY_MS;
     const stepMs = Math.max(accessEnd - clock.getNow(), 0);
-    lifecycle.emit(false);
-    clock.state.setState(({ offsetMs }) => ({ offsetMs: offsetMs + stepMs }));
-    lifecycle.emit(true);
+    lifecycle.runInBackground(() =>
+      clock.state.setState(({ offsetMs }) => ({ offsetMs: offsetMs + stepMs })),
+    );
   }
 
   const lines = [

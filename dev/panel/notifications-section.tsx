@@ -29,14 +29,11 @@ export function NotificationsSection({ services }: SectionProps): ReactElement {
   );
   const pendingItems = [...scheduled].sort(compareTriggers);
 
-  /** The change happens while the app is in the background, as it would in the Settings app. */
-  function changeState(changes: {
+  function changeInBackground(changes: {
     permission?: NotificationPermission;
     isFailing?: boolean;
   }): void {
-    lifecycle.emit(false);
-    notifications.state.setState(changes);
-    lifecycle.emit(true);
+    lifecycle.runInBackground(() => notifications.state.setState(changes));
   }
 
   return (
@@ -47,7 +44,7 @@ export function NotificationsSection({ services }: SectionProps): ReactElement {
             key={value}
             label={`Notifications ${value}`}
             isSelected={value === permission}
-            onPress={() => changeState({ permission: value })}
+            onPress={() => changeInBackground({ permission: value })}
           />
         ))}
         <Chip
@@ -64,14 +61,14 @@ export function NotificationsSection({ services }: SectionProps): ReactElement {
           role="checkbox"
           label="Failing scheduler"
           isSelected={isFailing}
-          onPress={() => changeState({ isFailing: !isFailing })}
+          onPress={() => changeInBackground({ isFailing: !isFailing })}
         />
         {RESPONSES.map(({ label, kind, action }) => {
           // The latest delivered notification of this kind, or else the next one.
           const item = [...delivered]
             .reverse()
             .concat(pendingItems)
-            .find((item) => item.kind === kind);
+            .find((candidate) => candidate.kind === kind);
           return (
             item && (
               <Chip

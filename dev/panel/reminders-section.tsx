@@ -20,11 +20,8 @@ export function RemindersSection({ services }: SectionProps): ReactElement {
   const { reminders, lifecycle } = services;
   const state = useStore(reminders.state);
 
-  /** The user makes these changes in another app, so this app then returns to the foreground. */
   function changeInBackground(changes: Partial<typeof state>): void {
-    lifecycle.emit(false);
-    reminders.state.setState(changes);
-    lifecycle.emit(true);
+    lifecycle.runInBackground(() => reminders.state.setState(changes));
   }
 
   return (

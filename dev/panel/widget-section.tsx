@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { createMoment } from '@/core/domain/moment';
+import { isFrozenMood } from '@/core/domain/mood';
 import type { WidgetEvent } from '@/core/domain/widget/widget-event';
 import type { MoodEntry, WidgetSnapshot, WidgetTask } from '@/core/domain/widget/widget-snapshot';
 import { parseEvent } from '@/core/store/widget-events';
@@ -12,7 +13,7 @@ import { WidgetPreview } from './widget-preview';
 type EventFields = Pick<WidgetEvent, 'type'> & Partial<WidgetEvent>;
 
 function formatEntry({ at, mood, score, date }: MoodEntry, snapshot: WidgetSnapshot): string {
-  const day = snapshot.days.find((day) => day.date === date);
+  const day = snapshot.days.find((candidate) => candidate.date === date);
   const { time } = createMoment(at, snapshot.timeZone);
   return `${date} ${time}: ${mood} (${Math.round(score)})${day ? `, ${day.dueCount} left` : ''}`;
 }
@@ -30,8 +31,7 @@ export function WidgetSection({ services }: SectionProps): ReactElement {
     .filter(({ id }) => !snapshot.handledEventIds.includes(id))
     .filter(({ generation }) => generation === snapshot.generation);
   const day = snapshot.days.find(({ date }) => date === entry.date);
-  const isFrozen = entry.mood === 'away' || entry.mood === 'sleeping';
-  const tasks = isFrozen ? [] : (day?.tasks ?? []);
+  const tasks = isFrozenMood(entry.mood) ? [] : (day?.tasks ?? []);
   const doneCount = events.filter(({ occurrenceDate }) => occurrenceDate === entry.date).length;
 
   const sendEvent = (fields: EventFields): void => {

@@ -2,7 +2,7 @@ import { createInitialData, type AppData } from '@/core/domain/app-data';
 import { DAY_MS } from '@/core/domain/local-date';
 import type { Moment } from '@/core/domain/moment';
 import { LIST_COLORS, type TaskList } from '@/core/domain/task-list';
-import { version } from '../../package.json';
+import { fakeBuildConfig } from '../build-config.fake';
 
 /** A yearly member with no tasks, who finished the welcome flow `dayCount` days ago. */
 export function createMemberData(moment: Moment, dayCount = 0): AppData {
@@ -11,12 +11,12 @@ export function createMemberData(moment: Moment, dayCount = 0): AppData {
     ...data,
     settings: {
       ...data.settings,
-      lastSeenVersion: version,
+      lastSeenVersion: fakeBuildConfig.version,
       welcomeDoneAt: moment.now - dayCount * DAY_MS,
     },
     membership: {
       status: 'active',
-      productId: 'com.example.petdolist.yearly',
+      productId: fakeBuildConfig.yearlyProductId,
       expiresAt: moment.now + 330 * DAY_MS,
       lastVerified: moment.now,
     },
@@ -24,30 +24,15 @@ export function createMemberData(moment: Moment, dayCount = 0): AppData {
 }
 
 export function createSampleLists({ now }: Moment): TaskList[] {
-  return [
-    {
-      id: 'home',
-      name: 'Home',
-      colorHex: LIST_COLORS[1].hex,
-      sortOrder: 1,
-      isInbox: false,
-      createdAt: now,
-    },
-    {
-      id: 'work',
-      name: 'Work',
-      colorHex: LIST_COLORS[2].hex,
-      sortOrder: 2,
-      isInbox: false,
-      createdAt: now,
-    },
-    {
-      id: 'errands',
-      name: 'Errands',
-      colorHex: LIST_COLORS[3].hex,
-      sortOrder: 3,
-      isInbox: false,
-      createdAt: now,
-    },
+  const lists = [
+    { id: 'home', name: 'Home', colorHex: LIST_COLORS[1].hex },
+    { id: 'work', name: 'Work', colorHex: LIST_COLORS[2].hex },
+    { id: 'errands', name: 'Errands', colorHex: LIST_COLORS[3].hex },
   ];
+  return lists.map((list, index) => ({
+    ...list,
+    sortOrder: index + 1,
+    isInbox: false,
+    createdAt: now,
+  }));
 }

@@ -26,4 +26,3 @@ export const unusedPhotoSchema = z.object({
   /** Absent while an open editor holds the photo as a draft. */
   removableAt: z.optional(timestampSchema),
 });
-export type UnusedPhoto = z.infer<typeof unusedPhotoSchema>;

@@ -46,6 +46,11 @@ export function getMoodBand(moodScore: number): Mood {
   return 'glowing';
 }
 
+/** Whether the score is frozen and hidden in `mood`. */
+export function isFrozenMood(mood: Mood): boolean {
+  return mood === 'away' || mood === 'sleeping';
+}
+
 /** `data` must already be advanced to `now`; see `advanceTime`. */
 export function getMood(data: AppData, now: Timestamp): Mood {
   if (!hasAccess(data, now)) return 'sleeping';

@@ -35,4 +35,3 @@ export const petInteractionSchema = z.object({
   at: timestampSchema,
   via: viaSchema,
 });
-export type PetInteraction = z.infer<typeof petInteractionSchema>;

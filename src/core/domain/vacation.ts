@@ -3,7 +3,6 @@ import { localDateSchema } from './local-date';
 import { timestampSchema } from './moment';
 
 const vacationPeriodSchema = z.object({ startsOn: localDateSchema, endsOn: localDateSchema });
-export type VacationPeriod = z.infer<typeof vacationPeriodSchema>;
 
 export const vacationSchema = z.discriminatedUnion('active', [
   z.object({ active: z.literal(false), pastPeriods: z.array(vacationPeriodSchema) }),

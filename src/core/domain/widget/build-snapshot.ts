@@ -6,6 +6,7 @@ import {
   applyDecay,
   DECAY_PER_HOUR_ABOVE_NEUTRAL,
   DECAY_PER_HOUR_BELOW_NEUTRAL,
+  isFrozenMood,
   MAX_SCORE,
   MIN_SCORE,
   MOOD_THRESHOLDS,
@@ -69,8 +70,7 @@ export function buildWidgetSnapshot(
 /** Whether `entry` is `published`, allowing for the decay between their times. */
 function isSameEntry(published: MoodEntry | undefined, entry: MoodEntry, index: number): boolean {
   if (published?.mood !== entry.mood || (index > 0 && published.at !== entry.at)) return false;
-  const isFrozen = entry.mood === 'away' || entry.mood === 'sleeping';
-  const score = applyDecay(published.score, isFrozen ? 0 : entry.at - published.at);
+  const score = applyDecay(published.score, isFrozenMood(entry.mood) ? 0 : entry.at - published.at);
   return Math.abs(score - entry.score) < SCORE_TOLERANCE;
 }
 

@@ -1,4 +1,4 @@
-import { MAX_SCORE, MIN_SCORE, NEUTRAL_SCORE, type Mood } from '@/core/domain/mood';
+import { isFrozenMood, MAX_SCORE, MIN_SCORE, NEUTRAL_SCORE, type Mood } from '@/core/domain/mood';
 
 /** Opacities from 0 to 1. */
 const NEUTRAL_OPACITIES = {
@@ -73,9 +73,8 @@ const MOOD_POSES: Record<Mood, Partial<Pose>> = {
   },
 };
 
-/** The score is frozen and does not show while the pet is away or sleeping. */
 function getVisibleScore(mood: Mood, score: number): number {
-  return mood === 'away' || mood === 'sleeping' ? DEFAULT_SCORES[mood] : score;
+  return isFrozenMood(mood) ? DEFAULT_SCORES[mood] : score;
 }
 
 /** The pose that the pet holds between reactions. It is continuous in `score` within a mood. */
