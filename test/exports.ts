@@ -2,21 +2,18 @@ import { strToU8 } from 'fflate';
 import type { AppData } from '@/core/domain/app-data';
 import { EXPORTED_NAMES } from '@/core/domain/exported-data';
 import type { JournalEntry } from '@/core/domain/journal-entry';
-import type { AppStore } from '@/core/store/app-store';
 import { createExport, type ExportKind } from '@/core/store/export-actions';
 import { openStore } from '@/core/store/open-store';
 import { pickExport, restoreExport } from '@/core/store/restore-actions';
 import type { FakeServices } from '@dev/fake-services';
-import { MONDAY_MORNING } from './builders';
-import { createTestServices } from './test-store';
+import { buildEntry } from './journal-entries';
+import { createTestServices, type TestStore } from './test-store';
 
-export type TestStore = AppStore & { services: FakeServices };
 /** The bytes of each photo by file name. */
 export type Photos = Record<string, Uint8Array>;
 
 export function buildPhotoEntry(text: string, photoFileName: string): JournalEntry {
-  const { now, today } = MONDAY_MORNING;
-  return { id: text, date: today, text, photoFileName, createdAt: now, updatedAt: now };
+  return buildEntry({ text, photoFileName });
 }
 
 export async function reopenStore(services: FakeServices): Promise<TestStore> {

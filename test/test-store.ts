@@ -5,6 +5,8 @@ import { createFakeServices, type FakeServices } from '@dev/fake-services';
 import { seedData } from '@dev/seed-data';
 import { buildMoment, TEST_TIME_ZONE } from './builders';
 
+export type TestStore = AppStore & { services: FakeServices };
+
 /** Fake services in the test time zone and an en-US locale, holding `data` if it is given. */
 export async function createTestServices(data?: AppData): Promise<FakeServices> {
   const services = createFakeServices();
@@ -17,9 +19,7 @@ export async function createTestServices(data?: AppData): Promise<FakeServices> 
 }
 
 /** A store on fake services. Call `startSubscribers` on it to run persistence and the rest. */
-export async function createTestStore(
-  data?: AppData,
-): Promise<AppStore & { services: FakeServices }> {
+export async function createTestStore(data?: AppData): Promise<TestStore> {
   const services = await createTestServices(data);
   return { ...(await createAppStore(services)), services };
 }

@@ -1,16 +1,13 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildData, buildTask } from '@test/builders';
 import { advanceTimers, readSavedData, relaunchApp, renderApp } from '@test/render-app';
-import { createTestServices } from '@test/test-store';
 import type { FakeServices } from '@dev/fake-services';
 
 const SYNC_TIMEOUT_MS = 1000;
 
 async function renderHome(): Promise<FakeServices> {
   const tasks = [buildTask({ dueDate: '2027-01-12', dueTime: '11:00', reminderOn: true })];
-  const services = await createTestServices(buildData({ tasks, pet: { moodScore: 70 } }));
-  services.notifications.state.setState({ permission: 'granted' });
-  await renderApp({ services });
+  const services = await renderApp({ data: buildData({ tasks, pet: { moodScore: 70 } }) });
   await advanceTimers(SYNC_TIMEOUT_MS);
   return services;
 }

@@ -23,8 +23,7 @@ const getTitles = (store) => store.getState().data.tasks.map(({ title }) => titl
 const getProblems = (store) => store.getState().data.storageProblems;
 const listBackups = (store) => store.services.files.list('backups');
 
-/** Runs `action` in the foreground, then leaves it. */
-async function runSession(store, action = () => undefined) {
+async function runThenLeaveForeground(store, action = () => undefined) {
   const stop = startBackupSync(store);
   action();
   store.services.lifecycle.emit(false);
@@ -34,7 +33,7 @@ async function runSession(store, action = () => undefined) {
 
 async function openBackedUpStore() {
   const store = await openTestStore(DATA, { 'snow.jpg': Uint8Array.of(1) });
-  await runSession(store);
+  await runThenLeaveForeground(store);
   return store;
 }
 
@@ -46,27 +45,27 @@ async function relaunchWithCorruptKey({ services }, key) {
 describe('backups', () => {
   it('keeps the last two', async () => {
     const store = await openBackedUpStore();
-    await runSession(store, () => addTask(store, { title: 'Second' }));
-    await runSession(store, () => addTask(store, { title: 'Third' }));
+    await runThenLeaveForeground(store, () => addTask(store, { title: 'Second' }));
+    await runThenLeaveForeground(store, () => addTask(store, { title: 'Third' }));
     expect(await listBackups(store)).toEqual(['backup-2.json', 'backup-3.json']);
   });
 
   it('writes none for the minute tick', async () => {
     const store = await openBackedUpStore();
     setLocalTime('2027-01-11 09:05');
-    await runSession(store, () => refreshTime(store));
+    await runThenLeaveForeground(store, () => refreshTime(store));
     expect(await listBackups(store)).toEqual(['backup-1.json']);
   });
 
   it('writes none while a problem is unanswered', async () => {
     const store = await relaunchWithCorruptKey(await openBackedUpStore(), 'tasks');
-    await runSession(store, () => addTask(store, { title: 'New' }));
+    await runThenLeaveForeground(store, () => addTask(store, { title: 'New' }));
     expect(await listBackups(store)).toEqual(['backup-1.json']);
   });
 
   it('does not use a backup that a full disk cut short', async () => {
     const store = await openBackedUpStore();
-    await runSession(store, () => {
+    await runThenLeaveForeground(store, () => {
       addTask(store, { title: 'New' });
       store.services.storage.state.setState({ remainingWriteCount: 8 });
     });
@@ -75,7 +74,7 @@ describe('backups', () => {
 
   it('reads none at a normal launch, though some collections were never used', async () => {
     const store = await openTestStore();
-    await runSession(store, () =>
+    await runThenLeaveForeground(store, () =>
       store.setState(({ data }) => ({ data: { ...data, settings: DATA.settings } })),
     );
     const readText = jest.spyOn(store.services.files, 'readText');
@@ -124,7 +123,7 @@ describe('recovery', () => {
     expect(getProblems(await reopenStore(services))).toEqual([{ id: 'tasks', kind: 'missing' }]);
   });
 
-  it('brings everything back when every key is missing', async () => {
+  it('recovers every collection when every key is missing', async () => {
     const earlierStore = await openBackedUpStore();
     await earlierStore.services.storage.clear();
     const store = await reopenStore(earlierStore.services);

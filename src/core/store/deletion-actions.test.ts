@@ -7,7 +7,7 @@ import { addTask } from './task-actions';
 
 const SECRET = 'Zanzibar';
 
-/** Puts `SECRET` in every place where the app keeps the user's text. */
+/** Puts `SECRET` in every location that holds the user's text. */
 async function openFullStore() {
   const data = buildData({
     tasks: [buildTask({ title: SECRET })],

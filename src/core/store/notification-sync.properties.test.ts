@@ -19,7 +19,7 @@ import { returnFromVacation, startVacation } from './vacation-actions';
 type Step = (app: RunningApp) => unknown;
 const TIME_ZONES = ['Pacific/Pago_Pago', 'America/New_York', 'Europe/Berlin', 'Pacific/Auckland'];
 
-function completeTaskAt({ store }: RunningApp, index: number): void {
+function completeTaskAtIndex({ store }: RunningApp, index: number): void {
   const { data, moment } = store.getState();
   const task = data.tasks[index % data.tasks.length];
   completeTask(store, { taskId: task.id, occurrenceDate: getOccurrenceDate(task, moment.today) });
@@ -61,7 +61,7 @@ const toggles = fc.record({
 });
 const relaunchInput = fc.tuple(fc.integer({ min: -6, max: 48 }), fc.constantFrom(...TIME_ZONES));
 const step = fc.oneof(
-  { weight: 4, arbitrary: defineStep('complete', fc.nat(5), completeTaskAt) },
+  { weight: 4, arbitrary: defineStep('complete', fc.nat(5), completeTaskAtIndex) },
   { weight: 2, arbitrary: defineStep('undo', noInput, undoLatestCompletion) },
   {
     weight: 3,

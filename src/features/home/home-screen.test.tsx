@@ -1,39 +1,16 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { buildCompletion, buildData, buildMoment, buildTask, MONDAY_MORNING } from '@test/builders';
+import { buildTasks, DAILY_TASK, renderHome, TODAY } from '@test/home';
 import { advanceTimers, readSavedData, renderApp } from '@test/render-app';
 import {
   getRowTitles,
   pressButton,
   pressCheckbox,
   runRowAction,
-  submitQuickAdd,
   waitForRowExit,
 } from '@test/task-rows';
 import { setLocalTime } from '@test/test-store';
 import { DAY_MS, MINUTE_MS } from '@/core/domain/local-date';
-import type { Task } from '@/core/domain/task';
-
-const TODAY = '2027-01-11';
-const dailyTask = buildTask({
-  title: 'Stretch',
-  dueDate: TODAY,
-  effort: 'tiny',
-  repeatRule: { kind: 'daily' },
-});
-
-function buildTasks(count: number, dueDate: string): Task[] {
-  return Array.from({ length: count }, (_, index) =>
-    buildTask({ title: `Task ${index + 1}`, dueDate }),
-  );
-}
-
-function renderHome(tasks: Task[]) {
-  return renderApp({ data: buildData({ tasks }) });
-}
-
-function typeTask(text: string): void {
-  fireEvent.changeText(screen.getByLabelText('Add a task'), text);
-}
 
 describe('with nothing left for today', () => {
   it('invites the first task', async () => {
@@ -52,7 +29,7 @@ describe('with nothing left for today', () => {
   });
 
   it('says that everything is done', async () => {
-    await renderHome([dailyTask]);
+    await renderHome([DAILY_TASK]);
     pressCheckbox('Stretch');
     await waitForRowExit();
     expect(screen.getByText('All done for today')).toBeOnTheScreen();
@@ -72,7 +49,7 @@ it('shows a task due tomorrow once midnight passes', async () => {
 
 describe('completing', () => {
   it('completes once for two taps 200 ms apart', async () => {
-    const services = await renderHome([dailyTask]);
+    const services = await renderHome([DAILY_TASK]);
 
     pressCheckbox('Stretch');
     await advanceTimers(200);
@@ -84,7 +61,7 @@ describe('completing', () => {
   });
 
   it('keeps the checked row in place for a moment', async () => {
-    await renderHome([dailyTask]);
+    await renderHome([DAILY_TASK]);
     pressCheckbox('Stretch');
     await advanceTimers(300);
     expect(getRowTitles({ checked: true })).toEqual(['Stretch']);
@@ -92,7 +69,7 @@ describe('completing', () => {
   });
 
   it('lists a repeating task under Done today', async () => {
-    await renderHome([dailyTask]);
+    await renderHome([DAILY_TASK]);
     pressCheckbox('Stretch');
     await waitForRowExit();
     expect(screen.getByRole('heading', { name: 'Done today' })).toBeOnTheScreen();
@@ -100,7 +77,7 @@ describe('completing', () => {
   });
 
   it('restores the row when Undo is pressed before it leaves', async () => {
-    await renderHome([dailyTask]);
+    await renderHome([DAILY_TASK]);
     pressCheckbox('Stretch');
     pressButton('Undo');
     await waitForRowExit();
@@ -108,7 +85,7 @@ describe('completing', () => {
   });
 
   it('removes Undo after 5 seconds', async () => {
-    await renderHome([dailyTask]);
+    await renderHome([DAILY_TASK]);
     pressCheckbox('Stretch');
     await advanceTimers(5000);
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
@@ -116,7 +93,7 @@ describe('completing', () => {
 
   it('leaves the row open while the membership has lapsed', async () => {
     const membership = { status: 'lapsed' as const, expiresAt: MONDAY_MORNING.now - 4 * DAY_MS };
-    const services = await renderApp({ data: buildData({ tasks: [dailyTask], membership }) });
+    const services = await renderApp({ data: buildData({ tasks: [DAILY_TASK], membership }) });
     runRowAction('Stretch', 'toggle');
     expect(getRowTitles({ checked: true })).toEqual([]);
     expect((await readSavedData(services)).completions).toEqual([]);
@@ -126,12 +103,12 @@ describe('completing', () => {
 describe('Done today', () => {
   it('omits completions of earlier days', async () => {
     const completions = [buildCompletion('2027-01-10 20:00', { taskId: 'Stretch' })];
-    await renderApp({ data: buildData({ tasks: [dailyTask], completions }) });
+    await renderApp({ data: buildData({ tasks: [DAILY_TASK], completions }) });
     expect(getRowTitles({ checked: true })).toEqual([]);
   });
 
   it('reopens an unchecked task', async () => {
-    const services = await renderHome([dailyTask]);
+    const services = await renderHome([DAILY_TASK]);
     pressCheckbox('Stretch');
     await waitForRowExit();
 
@@ -189,7 +166,7 @@ describe('Pick something small', () => {
   });
 
   it('highlights the lowest-effort task of six', async () => {
-    await renderHome([...buildTasks(5, TODAY), dailyTask]);
+    await renderHome([...buildTasks(5, TODAY), DAILY_TASK]);
     pressButton('Pick something small');
     expect(screen.getByRole('button', { name: 'Stretch' })).toHaveTextContent(
       /Start with this one/,
@@ -201,75 +178,5 @@ describe('Pick something small', () => {
     pressButton('Pick something small');
     pressButton('Pick something small');
     expect(screen.getByRole('button', { name: 'Task 2' })).toHaveTextContent(/Start with this one/);
-  });
-});
-
-describe('quick add', () => {
-  it('adds the task to today', async () => {
-    await renderHome([]);
-    submitQuickAdd('Buy apricots');
-    expect(getRowTitles({ checked: false })).toEqual(['Buy apricots']);
-  });
-
-  it('shows the typed schedule as a chip', async () => {
-    await renderHome([]);
-    typeTask('Call Mom tomorrow 5pm');
-    expect(screen.getByRole('button', { name: /^Remove Tomorrow · 5:00\sPM$/ })).toBeOnTheScreen();
-  });
-
-  it('saves the typed schedule apart from the title', async () => {
-    const services = await renderHome([]);
-    submitQuickAdd('Call Mom tomorrow 5pm');
-    expect((await readSavedData(services)).tasks).toMatchObject([
-      { title: 'Call Mom', dueDate: '2027-01-12', dueTime: '17:00', reminderOn: true },
-    ]);
-  });
-
-  it('says which day a task for another day went to', async () => {
-    await renderHome([]);
-    submitQuickAdd('Call Mom tomorrow');
-    expect(screen.getByText('Task added · Tomorrow')).toBeOnTheScreen();
-  });
-
-  it('keeps the date words in the title once the chip is removed', async () => {
-    const services = await renderHome([]);
-    typeTask('Call Mom tomorrow');
-    pressButton('Remove Tomorrow');
-    pressButton('Add');
-    expect((await readSavedData(services)).tasks).toMatchObject([
-      { title: 'Call Mom tomorrow', dueDate: TODAY },
-    ]);
-  });
-
-  it('adds nothing for blank text', async () => {
-    const services = await renderHome([]);
-    submitQuickAdd('   ');
-    expect((await readSavedData(services)).tasks).toEqual([]);
-  });
-
-  it('explains the limit at 201 characters', async () => {
-    await renderHome([]);
-    typeTask('a'.repeat(201));
-    expect(screen.getByRole('alert')).toHaveTextContent('Keep it to 200 characters or fewer.');
-  });
-
-  it('keeps a refused title in the field', async () => {
-    await renderHome([]);
-    submitQuickAdd('a'.repeat(201));
-    expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('a'.repeat(201));
-  });
-
-  it('confirms a task that joins the end of 200', async () => {
-    await renderHome(buildTasks(200, TODAY));
-    submitQuickAdd('Buy apricots');
-    expect(screen.getByText('Task added · Also today')).toBeOnTheScreen();
-  });
-
-  it('keeps typed text while the rows change', async () => {
-    await renderHome([dailyTask]);
-    typeTask('Buy apri');
-    pressCheckbox('Stretch');
-    await waitForRowExit();
-    expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('Buy apri');
   });
 });

@@ -1,4 +1,5 @@
 import { buildCompletion, buildData, buildMoment, buildTask } from '@test/builders';
+import { buildEntry } from '@test/journal-entries';
 import type { Completion } from '../completion';
 import { addDays } from '../local-date';
 import { applyDueLetters } from './due-letters';
@@ -10,13 +11,13 @@ const WELCOME = buildMoment('2026-12-01 09:00');
 const WEEK_STARTS = Array.from({ length: 52 }, (_, index) => addDays('2027-01-11', 7 * index));
 const TASKS = ['Taxes', 'Garage', 'Stretch', 'Email'].map((title) => buildTask({ title }));
 
-function buildDone(taskId: string, dateTime: string, effortPoints = 2): Completion {
+function buildTaskCompletion(taskId: string, dateTime: string, effortPoints = 2): Completion {
   return buildCompletion(dateTime, { taskId, effortPoints });
 }
 
-function buildEntry(date: string) {
-  const { now } = buildMoment(`${date} 10:00`);
-  return { id: date, date, text: 'A private thought', createdAt: now, updatedAt: now };
+function buildEntryOn(date: string) {
+  const createdAt = buildMoment(`${date} 10:00`).now;
+  return buildEntry({ id: date, date, text: 'A private thought', createdAt });
 }
 
 function writeLetter(overrides: Overrides, weekStart = '2027-01-11'): WeeklyLetter {
@@ -28,36 +29,38 @@ function writeLetter(overrides: Overrides, weekStart = '2027-01-11'): WeeklyLett
 describe('the day', () => {
   it('is the one with the most completions', () => {
     const completions = [
-      buildDone('Taxes', '2027-01-12 10:00', 5),
-      buildDone('Email', '2027-01-14 10:00'),
-      buildDone('Garage', '2027-01-14 11:00'),
+      buildTaskCompletion('Taxes', '2027-01-12 10:00', 5),
+      buildTaskCompletion('Email', '2027-01-14 10:00'),
+      buildTaskCompletion('Garage', '2027-01-14 11:00'),
     ];
     expect(writeLetter({ completions }).body).toContain('Thursday was your day, with 2 done.');
   });
 
   it('is shared in a tie between two days', () => {
     const completions = [
-      buildDone('Email', '2027-01-12 10:00'),
-      buildDone('Garage', '2027-01-14 10:00', 3),
+      buildTaskCompletion('Email', '2027-01-12 10:00'),
+      buildTaskCompletion('Garage', '2027-01-14 10:00', 3),
     ];
     expect(writeLetter({ completions }).body).toContain('Tuesday and Thursday');
   });
 
   it('goes to the greater effort in the stats of a tie', () => {
     const completions = [
-      buildDone('Email', '2027-01-12 10:00'),
-      buildDone('Garage', '2027-01-14 10:00', 3),
+      buildTaskCompletion('Email', '2027-01-12 10:00'),
+      buildTaskCompletion('Garage', '2027-01-14 10:00', 3),
     ];
     expect(writeLetter({ completions }).stats.bestDay).toBe('Thursday');
   });
 
   it('is not named in a tie between three days', () => {
-    const completions = ['12', '13', '14'].map((day) => buildDone('Email', `2027-01-${day} 10:00`));
+    const completions = ['12', '13', '14'].map((day) =>
+      buildTaskCompletion('Email', `2027-01-${day} 10:00`),
+    );
     expect(writeLetter({ completions }).body).not.toMatch(/Tuesday|Wednesday|Thursday/);
   });
 
   it('is "last Sunday evening" at the start of the period', () => {
-    const completions = [buildDone('Email', '2027-01-10 20:00')];
+    const completions = [buildTaskCompletion('Email', '2027-01-10 20:00')];
     expect(writeLetter({ completions }).body).toContain('last Sunday evening');
   });
 });
@@ -66,8 +69,8 @@ describe('the tasks', () => {
   /** The wording for the biggest task in this week is "Your biggest task was". */
   function writeTaskLetter(overrides: Overrides): string {
     const completions = [
-      buildDone('Taxes', '2027-01-12 10:00', 5),
-      buildDone('Garage', '2027-01-13 10:00', 3),
+      buildTaskCompletion('Taxes', '2027-01-12 10:00', 5),
+      buildTaskCompletion('Garage', '2027-01-13 10:00', 3),
     ];
     return writeLetter({ completions, ...overrides }).body;
   }
@@ -77,7 +80,9 @@ describe('the tasks', () => {
   });
 
   it('calls none the biggest in a tie', () => {
-    const completions = ['Taxes', 'Garage'].map((id) => buildDone(id, '2027-01-12 10:00', 5));
+    const completions = ['Taxes', 'Garage'].map((id) =>
+      buildTaskCompletion(id, '2027-01-12 10:00', 5),
+    );
     expect(writeTaskLetter({ completions })).not.toContain('biggest task');
   });
 
@@ -102,8 +107,8 @@ describe('the tasks', () => {
 
   it('names the repeating task that was done most often', () => {
     const completions = [
-      ...['11', '12'].map((day) => buildDone('Email', `2027-01-${day} 10:00`, 5)),
-      ...['13', '14', '15'].map((day) => buildDone('Stretch', `2027-01-${day} 10:00`, 1)),
+      ...['11', '12'].map((day) => buildTaskCompletion('Email', `2027-01-${day} 10:00`, 5)),
+      ...['13', '14', '15'].map((day) => buildTaskCompletion('Stretch', `2027-01-${day} 10:00`, 1)),
     ];
     expect(writeLetter({ completions }).body).toContain('“Stretch” done 3 times');
   });
@@ -112,14 +117,14 @@ describe('the tasks', () => {
     [['12', '13'], '“Stretch” done twice'],
     [['12', '13', '15'], '“Stretch” done 3 times'],
   ])('says how often a repeating task was done on days %j', (days, expectedText) => {
-    const completions = days.map((day) => buildDone('Stretch', `2027-01-${day} 10:00`));
+    const completions = days.map((day) => buildTaskCompletion('Stretch', `2027-01-${day} 10:00`));
     expect(writeLetter({ completions }).body).toContain(expectedText);
   });
 });
 
 describe('the time of day', () => {
   function writeHoursLetter(times: string[]): string {
-    const completions = times.map((time) => buildDone('Email', `2027-01-12 ${time}`));
+    const completions = times.map((time) => buildTaskCompletion('Email', `2027-01-12 ${time}`));
     return writeLetter({ completions }).body;
   }
 
@@ -156,14 +161,14 @@ describe('every week of a year', () => {
 
   function buildQuietWeek(weekStart: string): Overrides {
     return {
-      journalEntries: [buildEntry(weekStart), buildEntry(addDays(weekStart, 1))],
+      journalEntries: [buildEntryOn(weekStart), buildEntryOn(addDays(weekStart, 1))],
       petInteractions: [{ id: 'pet', at: buildMoment(`${weekStart} 10:00`).now, via: 'app' }],
     };
   }
 
   function buildSingleWeek(weekStart: string): Overrides {
-    const completions = [buildDone('Taxes', `${weekStart} 10:00`, 5)];
-    return { completions, journalEntries: [buildEntry(weekStart)] };
+    const completions = [buildTaskCompletion('Taxes', `${weekStart} 10:00`, 5)];
+    return { completions, journalEntries: [buildEntryOn(weekStart)] };
   }
 
   it('has no number without completions', () => {
@@ -190,7 +195,10 @@ describe('every week of a year', () => {
 });
 
 it('gives a week the same text on any later day', () => {
-  const data = buildData({ tasks: TASKS, completions: [buildDone('Taxes', '2027-01-12 10:00')] });
+  const data = buildData({
+    tasks: TASKS,
+    completions: [buildTaskCompletion('Taxes', '2027-01-12 10:00')],
+  });
   const [onSunday, onFriday] = ['2027-01-17 18:00', '2027-01-22 07:00'].map(
     (dateTime) => applyDueLetters(data, buildMoment(dateTime)).letters[0].body,
   );

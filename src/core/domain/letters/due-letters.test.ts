@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildCompletion, buildData, buildMoment, MONDAY_MORNING } from '@test/builders';
+import { buildEntry } from '@test/journal-entries';
 import type { AppData } from '../app-data';
 import { getHour, HOUR_MS } from '../local-date';
 import { createMoment } from '../moment';
@@ -12,9 +13,8 @@ function listWeeksAt(dateTime: string, data = buildData()): string[] {
   return applyDueLetters(data, buildMoment(dateTime)).letters.map(({ weekStart }) => weekStart);
 }
 
-function buildEntry(date: string, writtenAt: string) {
-  const { now } = buildMoment(writtenAt);
-  return { id: writtenAt, date, text: 'Private', createdAt: now, updatedAt: now };
+function buildEntryAt(date: string, writtenAt: string) {
+  return buildEntry({ date, createdAt: buildMoment(writtenAt).now });
 }
 
 describe('which letters are written', () => {
@@ -37,7 +37,7 @@ describe('which letters are written', () => {
   });
 
   it('counts a journal entry as activity in an earlier week', () => {
-    const data = buildData({ journalEntries: [buildEntry('2027-01-12', '2027-01-12 10:00')] });
+    const data = buildData({ journalEntries: [buildEntryAt('2027-01-12', '2027-01-12 10:00')] });
     expect(listWeeksAt('2027-02-01 09:00', data)).toEqual(['2027-01-11', '2027-01-25']);
   });
 
@@ -83,7 +83,7 @@ describe('the period', () => {
   });
 
   it('counts a backdated journal entry in the week in which it was written', () => {
-    const data = buildData({ journalEntries: [buildEntry('2026-12-25', '2027-01-12 10:00')] });
+    const data = buildData({ journalEntries: [buildEntryAt('2026-12-25', '2027-01-12 10:00')] });
     const { letters } = applyDueLetters(data, buildMoment('2027-01-17 18:00'));
     expect(letters[0].stats.journalCount).toBe(1);
   });
