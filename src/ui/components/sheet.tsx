@@ -9,6 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import {
   createContext,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
@@ -100,6 +101,7 @@ function SheetContent({ title, onClose, presence, children }: SheetContentProps)
  */
 export function Sheet({
   onOpen,
+  onClose,
   isContentDraggable = true,
   ...contentProps
 }: SheetProps): ReactElement {
@@ -107,6 +109,12 @@ export function Sheet({
   const sheetRef = useRef<BottomSheetModal>(null);
   const hasOpenedRef = useRef(false);
   const [presence] = useState(() => createStore(() => ({ isOpen: true })));
+  // The library keeps the callback that it had when the closing animation began.
+  const onCloseRef = useRef(onClose);
+
+  useLayoutEffect(() => {
+    onCloseRef.current = onClose;
+  });
 
   useEffect(() => {
     presence.setState({ isOpen: true });
@@ -114,6 +122,11 @@ export function Sheet({
     sheetRef.current?.present();
     return () => presence.setState({ isOpen: false });
   }, [presence]);
+
+  function requestClose(): void {
+    // The library also reports the closing animation that follows an unmount.
+    if (presence.getState().isOpen) onCloseRef.current();
+  }
 
   function handleIndexChange(index: number): void {
     if (index < 0 || hasOpenedRef.current) return;
@@ -125,8 +138,7 @@ export function Sheet({
     <BottomSheetModal
       ref={sheetRef}
       onChange={handleIndexChange}
-      // The library also reports the closing animation that follows an unmount.
-      onDismiss={() => presence.getState().isOpen && contentProps.onClose()}
+      onDismiss={requestClose}
       // An accessible container would hide its controls from VoiceOver.
       accessible={false}
       accessibilityRole="none"
@@ -140,7 +152,7 @@ export function Sheet({
       handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetContent {...contentProps} presence={presence} />
+        <SheetContent {...contentProps} onClose={requestClose} presence={presence} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
