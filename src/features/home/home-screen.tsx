@@ -16,7 +16,7 @@ function HomeList(): ReactElement {
   const headerRef = useRef<View>(null);
   const homeTasks = useHomeTasks();
   const items = useHomeItems(homeTasks);
-  const picker = useSmallTaskPicker(homeTasks.todayTasks, listRef, headerRef);
+  const picker = useSmallTaskPicker(listRef, headerRef);
   const { isVisible, onLayout, onScroll } = useTopVisibility();
   const header = (
     <View ref={headerRef}>

@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import { selectTodayTasks } from '@/core/domain/task-selectors';
@@ -43,16 +43,17 @@ export const UpNextSection = memo(function UpNextSection({
     [store, showToast, today],
   );
 
+  const pickChip = useMemo(
+    () => <Chip label="Pick something small" icon={Sparkles} onPress={pickSmallTask} />,
+    [pickSmallTask],
+  );
+
   return (
     <>
       <ListHeading
         title="Up next"
         detail={taskCount > 0 ? formatCount(taskCount, 'left', 'left') : undefined}
-        control={
-          taskCount > PICK_THRESHOLD ? (
-            <Chip label="Pick something small" icon={Sparkles} onPress={pickSmallTask} />
-          ) : undefined
-        }
+        control={taskCount > PICK_THRESHOLD ? pickChip : undefined}
       />
       {rows.map((item) => (
         <View key={item.key} ref={(view) => registerRow(item.key, view)}>

@@ -1,8 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type RefObject } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
-import type { Task } from '@/core/domain/task';
-import { selectLowestEffortTasks } from '@/core/domain/task-selectors';
+import { selectLowestEffortTasks, selectTodayTasks } from '@/core/domain/task-selectors';
 import { useRowsStore, type TaskItem } from '@/features/tasks';
 import { useIsMotionReduced } from '@/ui/motion';
 
@@ -17,7 +16,6 @@ export interface SmallTaskPicker {
 }
 
 export function useSmallTaskPicker(
-  todayTasks: Task[],
   listRef: RefObject<FlashListRef<TaskItem> | null>,
   headerRef: RefObject<View | null>,
 ): SmallTaskPicker {
@@ -47,15 +45,15 @@ export function useSmallTaskPicker(
   );
 
   const pickSmallTask = useCallback(() => {
-    const { highlightedTaskId } = rowsStore.getState();
-    const candidates = selectLowestEffortTasks(todayTasks);
+    const { tasks, today, highlightedTaskId } = rowsStore.getState();
+    const candidates = selectLowestEffortTasks(selectTodayTasks(tasks, today));
     const currentIndex = candidates.findIndex(({ id }) => id === highlightedTaskId);
     const task = candidates[(currentIndex + 1) % candidates.length];
     if (!task) return;
     rowsStore.setState({ highlightedTaskId: task.id });
     AccessibilityInfo.announceForAccessibility(`Start with ${task.title}`);
     scrollToTask(task.id);
-  }, [rowsStore, todayTasks, scrollToTask]);
+  }, [rowsStore, scrollToTask]);
 
   return { pickSmallTask, registerRow };
 }

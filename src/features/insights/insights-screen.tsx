@@ -1,7 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { buildInsights } from '@/core/domain/insights/insights';
 import { LettersRow } from '@/features/letters';
-import { Deferred } from '@/ui/components/deferred';
 import { PageHeader } from '@/ui/components/page-header';
 import { Screen } from '@/ui/components/screen';
 import { ScrollContent } from '@/ui/components/scroll-content';
@@ -27,7 +26,7 @@ const InsightsContent = memo(function InsightsContent({
       {insights.status === 'ready' ? <TotalsCard insights={insights} /> : null}
       <LettersRow />
       {insights.status === 'ready' ? (
-        <Deferred>
+        <>
           <BestHoursCard insights={insights} />
           <WeekCard insights={insights} today={today} />
           <ObservationSection
@@ -36,7 +35,7 @@ const InsightsContent = memo(function InsightsContent({
             lists={lists}
             today={today}
           />
-        </Deferred>
+        </>
       ) : null}
     </ScrollContent>
   );

@@ -47,10 +47,10 @@ export function TaskEditor(props: TaskEditorProps): ReactElement {
   return (
     <FormProvider {...form}>
       <EditorHeader title={heading} onSave={submitForm} />
-      <ScrollContent>
-        <TitleAndNotesFields shouldFocusTitle={initialValues.title === ''} />
-        {/* The modal slides up, so these fields are off screen in its first frame. */}
-        <Deferred>
+      {/* The modal slides up, so the fields are off screen in its first frame. */}
+      <Deferred>
+        <ScrollContent>
+          <TitleAndNotesFields shouldFocusTitle={initialValues.title === ''} />
           <DetailFields isCompleted={isCompleted} />
           {onDelete ? (
             <DeleteTaskButton
@@ -58,8 +58,8 @@ export function TaskEditor(props: TaskEditorProps): ReactElement {
               onConfirm={() => commitAndClose(onDelete)}
             />
           ) : null}
-        </Deferred>
-      </ScrollContent>
+        </ScrollContent>
+      </Deferred>
       {discardSheet}
     </FormProvider>
   );

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/app-text';
 import { Icon, type IconComponent } from '../components/icon';
@@ -17,43 +17,58 @@ type FloatingTabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'> & {
   tabs: TabDefinition[];
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: TabDefinition;
+  routeKey: string | undefined;
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton(props: TabButtonProps): ReactElement {
+  const { tab, routeKey, isSelected, navigation } = props;
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'textSecondary';
+
+  function selectTab(): void {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    playHaptic('selection');
+    navigation.navigate(tab.routeName);
+  }
+
+  return (
+    <PressableScale
+      role="tab"
+      aria-label={tab.label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={tab.label}
+      onPress={selectTab}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon icon={tab.icon} size={22} color={color} />
+      <AppText variant="micro" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {tab.label}
+      </AppText>
+    </PressableScale>
+  );
+});
+
 export function FloatingTabBar({ state, navigation, tabs }: FloatingTabBarProps): ReactElement {
   const styles = useStyles();
   const bottom = useTabBarOffset();
-
-  function selectTab(routeName: string): void {
-    const target = state.routes.find((route) => route.name === routeName)?.key;
-    // `useScrollToTop` listens for this event.
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    playHaptic('selection');
-    navigation.navigate(routeName);
-  }
-
   return (
     <>
       <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />
       <View role="tablist" style={[styles.bar, { bottom }]}>
-        {tabs.map(({ routeName, label, icon }) => {
-          const isSelected = state.routes[state.index]?.name === routeName;
-          const color = isSelected ? 'onPrimary' : 'textSecondary';
-          return (
-            <PressableScale
-              key={routeName}
-              role="tab"
-              aria-label={label}
-              aria-selected={isSelected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              onPress={() => selectTab(routeName)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Icon icon={icon} size={22} color={color} />
-              <AppText variant="micro" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-                {label}
-              </AppText>
-            </PressableScale>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.routeName}
+            tab={tab}
+            routeKey={state.routes.find((route) => route.name === tab.routeName)?.key}
+            isSelected={state.routes[state.index]?.name === tab.routeName}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </>
   );

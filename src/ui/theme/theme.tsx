@@ -36,13 +36,15 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Builds a style sheet once for each theme, and returns the hook that selects the current one. */
+/** Returns a hook for the current theme's style sheet, which is built on its first use. */
 export function createStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (theme: Theme) => T,
 ): () => T {
-  const lightStyles = StyleSheet.create(build(lightTheme));
-  const darkStyles = StyleSheet.create(build(darkTheme));
+  const stylesByTheme = new Map<Theme, T>();
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    const theme = useTheme();
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(build(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
   };
 }

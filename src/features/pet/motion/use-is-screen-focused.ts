@@ -1,19 +1,24 @@
 import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { startTransition, use, useEffect, useState } from 'react';
 
-/** Like `useIsFocused`, which throws outside a navigator. There this hook returns true. */
+/**
+ * Like `useIsFocused`, but it changes after the frame that shows the navigation, and it returns
+ * true outside a navigator, where `useIsFocused` throws.
+ */
 export function useIsScreenFocused(): boolean {
   const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const removeFocusListener = navigation?.addListener('focus', onChange);
-      const removeBlurListener = navigation?.addListener('blur', onChange);
-      return () => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  const [isFocused, setIsFocused] = useState(() => navigation?.isFocused() ?? true);
+
+  useEffect(() => {
+    if (!navigation) return undefined;
+    const readFocus = (): void => startTransition(() => setIsFocused(navigation.isFocused()));
+    readFocus();
+    const stopFunctions = [
+      navigation.addListener('focus', readFocus),
+      navigation.addListener('blur', readFocus),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+  }, [navigation]);
+
+  return isFocused;
 }

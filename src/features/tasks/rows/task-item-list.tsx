@@ -5,33 +5,35 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import type { ReactElement, RefObject } from 'react';
+import { memo, type ReactElement, type RefObject } from 'react';
+import { shallow } from 'zustand/shallow';
 import { useTabBarClearance } from '@/ui/navigation/tab-bar-metrics';
 import { KeyboardScrollView } from './keyboard-scroll-view';
 import { ListHeading } from './list-heading';
+import { RowFrame } from './row-frame';
 import type { TaskItem } from './task-items';
 import { TaskRow } from './task-row';
 
 /** Room at the end of the list for the toast, or for the floating button. */
 const END_CLEARANCE = 68;
-/** How far beyond the viewport rows are mounted. */
-const DRAW_DISTANCE = 250;
+/** Two rows are mounted beyond each edge. A sort or a search renders every mounted row. */
+const DRAW_DISTANCE = 120;
 /** The default anchors the viewport to a row, which makes it jump when that row moves. */
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-export function TaskItemView({ item }: { item: TaskItem }): ReactElement {
+function TaskItemContent({ item }: { item: TaskItem }): ReactElement {
   switch (item.type) {
     case 'row':
       return (
-        <TaskRow
-          rowKey={item.key}
-          task={item.task}
-          completion={item.entry?.completion}
-          isLatest={item.entry?.isLatest}
-          isDateShown={item.isDateShown}
-          isFirst={item.isFirst}
-          isLast={item.isLast}
-        />
+        <RowFrame isFirst={item.isFirst} isLast={item.isLast}>
+          <TaskRow
+            rowKey={item.key}
+            task={item.task}
+            completion={item.entry?.completion}
+            isLatest={item.entry?.isLatest}
+            isDateShown={item.isDateShown}
+          />
+        </RowFrame>
       );
     case 'heading':
       return <ListHeading title={item.title} detail={item.detail} control={item.control} />;
@@ -39,6 +41,11 @@ export function TaskItemView({ item }: { item: TaskItem }): ReactElement {
       return item.element;
   }
 }
+
+/** Items are rebuilt on each change, so they are compared by their fields. */
+export const TaskItemView = memo(TaskItemContent, (previous, next) =>
+  shallow(previous.item, next.item),
+);
 
 function renderItem({ item }: ListRenderItemInfo<TaskItem>): ReactElement {
   return <TaskItemView item={item} />;

@@ -6,16 +6,14 @@ import type { Task } from '@/core/domain/task';
 import { createStyles, sizes, spacing } from '@/ui/theme';
 import { CHECK_TARGET_WIDTH, CheckCircle } from './check-circle';
 import { Collapse } from './collapse';
-import { RowFrame } from './row-frame';
 import { useRowsState, useTaskActions } from './rows-context';
 import { SwipeRow } from './swipe-row';
-import type { RowPosition } from './task-items';
 import { TaskRowContent } from './task-row-content';
 import { summarizeTask } from './task-summary';
 
 const LONG_PRESS_DELAY_MS = 350;
 
-interface TaskRowProps extends RowPosition, Partial<Omit<CompletedEntry, 'task'>> {
+interface TaskRowProps extends Partial<Omit<CompletedEntry, 'task'>> {
   rowKey: string;
   task: Task;
   isDateShown: boolean;
@@ -110,11 +108,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
     </SwipeRow>
   );
   const isLeaving = transition === 'toggledLeaving' || transition === 'deletedLeaving';
-  return (
-    <RowFrame isFirst={props.isFirst} isLast={props.isLast}>
-      {isLeaving ? <Collapse>{row}</Collapse> : row}
-    </RowFrame>
-  );
+  return isLeaving ? <Collapse>{row}</Collapse> : row;
 });
 
 const useStyles = createStyles(({ colors }) => ({
