@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { EXPORTED_NAMES, exportedDataSchema, type ExportedData } from '@/core/domain/exported-data';
-import { DAY_MS, type LocalDate } from '@/core/domain/local-date';
+import { DAY_MS } from '@/core/domain/local-date';
 import { timestampSchema, toUtcTimestamp, type Timestamp } from '@/core/domain/moment';
 import { ExportFileError } from './export-file-error';
 import { FORMAT_VERSION } from './keys';
@@ -8,6 +8,8 @@ import { parseJson } from './read-collection';
 
 const FORMAT_NAME = 'pet-do-list-export';
 const RECORDS_PER_CHUNK = 200;
+/** In any time zone, each instant of a date is closer than this to its noon in UTC. */
+const MAX_DIFFERENCE_MS = 2 * DAY_MS;
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.unknown() });
 const envelopeSchema = z.object({
@@ -76,19 +78,22 @@ function assertUniqueIds(data: ExportedData): void {
   }
 }
 
-/** Whether `timestamp` can fall on `date` in some time zone. */
-function isNearDate(timestamp: Timestamp, date: LocalDate): boolean {
-  return Math.abs(timestamp - toUtcTimestamp(date, '12:00')) < 2 * DAY_MS;
+/** Whether `value` matches `expected` only when it is read as seconds. */
+function isInSeconds(value: number, expected: Timestamp): boolean {
+  const isMatch = (timestamp: Timestamp): boolean =>
+    Math.abs(timestamp - expected) < MAX_DIFFERENCE_MS;
+  return isMatch(value * 1000) && !isMatch(value);
 }
 
 /**
  * Seconds read as January 1970, which a wrong clock can also write, so no range check can tell them
- * apart. But a Completion takes `completedAt` and `localDate` from the same clock.
+ * apart. This compares the pairs of values that the app takes from one reading of the clock.
  */
-function assertMillisecondTimestamps({ completions }: ExportedData): void {
-  const index = completions.findIndex(
-    ({ completedAt, localDate }) =>
-      isNearDate(completedAt * 1000, localDate) && !isNearDate(completedAt, localDate),
+function assertMillisecondTimestamps({ exportedAt, data }: ExportDocument): void {
+  if (isInSeconds(data.pet.lastUpdated, exportedAt))
+    throw new ExportFileError({ cause: 'invalid', path: ['pet', 'lastUpdated'] });
+  const index = data.completions.findIndex(({ completedAt, localDate }) =>
+    isInSeconds(completedAt, toUtcTimestamp(localDate, '12:00')),
   );
   if (index >= 0)
     throw new ExportFileError({ cause: 'invalid', path: ['completions', index, 'completedAt'] });
@@ -101,6 +106,7 @@ export function parseExport(text: string): ExportDocument {
   if (!result.success)
     throw new ExportFileError({ cause: 'invalid', path: result.error.issues[0]?.path ?? [] });
   assertUniqueIds(result.data);
-  assertMillisecondTimestamps(result.data);
-  return { exportedAt, data: result.data };
+  const document = { exportedAt, data: result.data };
+  assertMillisecondTimestamps(document);
+  return document;
 }

@@ -2,7 +2,8 @@ import { withHandle } from '@/core/storage/file-chunks';
 import type { Job } from '@/core/storage/job';
 import { clearTemporaryFiles } from '@/core/storage/replacement';
 import { EXPORT_BASE_NAME, writeJsonExport, writeZipExport } from '@/core/storage/write-export';
-import { readMoment, type AppStore } from './app-store';
+import type { AppStore } from './app-store';
+import { refreshTime } from './update-data';
 
 /** `zip` includes the photos. */
 export type ExportKind = 'json' | 'zip';
@@ -12,10 +13,12 @@ export type ExportKind = 'json' | 'zip';
  * next export, restore or launch, since an app that receives it can read it late.
  */
 export async function createExport(store: AppStore, kind: ExportKind, job: Job): Promise<string> {
-  const { files, clock } = store.services;
-  const { now, today } = readMoment(clock);
-  const document = { exportedAt: now, data: store.getState().data };
-  const name = `${EXPORT_BASE_NAME}-${today}.${kind}`;
+  const { files } = store.services;
+  // `parseExport` relies on `pet.lastUpdated` being equal to `exportedAt`.
+  refreshTime(store);
+  const { data, moment } = store.getState();
+  const document = { exportedAt: moment.now, data };
+  const name = `${EXPORT_BASE_NAME}-${moment.today}.${kind}`;
   await clearTemporaryFiles(files);
   try {
     await withHandle(files.openWriter('temporary', name), (writer) =>
