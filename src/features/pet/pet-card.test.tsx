@@ -9,7 +9,7 @@ import { buildCompletion, buildData, buildMoment, buildTask, MONDAY_MORNING } fr
 import { createTestStore } from '@test/test-store';
 import { Pet, PetCard } from '.';
 import { COMPLETION_LINES, GREETING_LINES, PETTING_LINES } from './speech/reaction-lines';
-import { EMPTY_LIST_LINES } from './speech/state-lines';
+import { EMPTY_LIST_LINES, UNKNOWN_LIST_LINES } from './speech/state-lines';
 
 type TestStore = Awaited<ReturnType<typeof createTestStore>>;
 
@@ -117,6 +117,16 @@ describe('PetCard', () => {
     recordPetting(store);
     renderWithStore(store);
     expect(EMPTY_LIST_LINES).toContain(getSpeech());
+  });
+
+  it('claims nothing about the list while tasks await recovery', async () => {
+    await renderCard(
+      buildData({
+        completions: [buildCompletion('2027-01-11 08:00')],
+        storageProblems: [{ id: 'tasks', kind: 'corrupt' }],
+      }),
+    );
+    expect(UNKNOWN_LIST_LINES).toContain(getSpeech());
   });
 
   it('greets the user after a vacation', async () => {

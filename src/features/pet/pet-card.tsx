@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { formatCount } from '@/core/domain/format';
 import { getMood } from '@/core/domain/mood';
+import { hasProblem } from '@/core/domain/storage-problem';
 import { getDayIndex } from '@/core/domain/variants';
 import type { AppState } from '@/core/store/app-store';
 import { recordPetting } from '@/core/store/pet-actions';
@@ -17,7 +18,12 @@ import { getDayPeriod } from './art/scene-layers';
 import { formatMoodLabel } from './mood-label';
 import { MoodMeter } from './mood-meter';
 import { PetScene } from './pet-scene';
-import { getActiveReturn, getListStatus, selectSpeech } from './speech/select-speech';
+import {
+  getActiveReturn,
+  getListStatus,
+  selectSpeech,
+  type SpeechState,
+} from './speech/select-speech';
 import { usePetReaction } from './use-pet-reaction';
 
 function formatFlowerCount(flowerCount: number): string {
@@ -33,6 +39,7 @@ function selectPetCardState({ data, moment, petEvent }: AppState) {
     today: moment.today,
     time: moment.time,
     tasks: data.tasks,
+    hasTaskStorageProblem: hasProblem(data.storageProblems, 'tasks'),
     completions: data.completions,
     activeReturn: getActiveReturn(data.pet.lastReturn, moment.now),
     petEvent,
@@ -61,10 +68,10 @@ const PetCardContent = memo(function PetCardContent({
   const listStatus = useMemo(() => getListStatus(tasks, today), [tasks, today]);
   const { reaction, recentEvent, eventCount } = usePetReaction(petEvent, activeReturn?.greetedAt);
 
-  const speechState = {
+  const speechState: SpeechState = {
     mood,
     period: getDayPeriod(time),
-    listStatus,
+    listStatus: state.hasTaskStorageProblem ? 'unknown' : listStatus,
     completedCount: flowers.length,
     greetingReason: activeReturn?.reason,
   };

@@ -15,6 +15,8 @@ describe('selectSpeech', () => {
     [{ listStatus: 'empty' }, 'What shall we do first?'],
     [{ listStatus: 'later' }, 'Nothing due. Let’s watch the sky.'],
     [{ listStatus: 'later', completedCount: 2 }, 'That’s everything. Come sit with me.'],
+    [{ listStatus: 'unknown' }, 'I’m right here with you.'],
+    [{ listStatus: 'unknown', completedCount: 2 }, 'I’m right here with you.'],
     [{ mood: 'happy', completedCount: 3 }, 'Three done, and I saw it all.'],
     [{ mood: 'happy', completedCount: 11 }, '11 done, and I saw it all.'],
     [{ mood: 'droopy' }, 'I’m a bit sleepy. Glad you’re here.'],

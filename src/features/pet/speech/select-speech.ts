@@ -13,8 +13,11 @@ import * as stateLines from './state-lines';
 const GREETING_DURATION_MS = 10 * MINUTE_MS;
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine', 'Ten'];
 
-/** `due`: an open task is due today or earlier. `later`: other open tasks only. */
-export type ListStatus = 'due' | 'later' | 'empty';
+/**
+ * `due`: an open task is due today or earlier. `later`: other open tasks only.
+ * `unknown`: the stored tasks did not load whole.
+ */
+export type ListStatus = 'due' | 'later' | 'empty' | 'unknown';
 
 export interface SpeechState {
   mood: Mood;
@@ -55,6 +58,7 @@ function selectLines(state: SpeechState): Variants<string> {
   if (mood === 'away') return stateLines.AWAY_LINES;
   if (greetingReason) return reactionLines.GREETING_LINES[greetingReason];
   if (mood === 'droopy') return stateLines.DROOPY_LINES;
+  if (listStatus === 'unknown') return stateLines.UNKNOWN_LIST_LINES;
   if (completedCount > 0) {
     return listStatus === 'due' ? stateLines.PROGRESS_LINES[mood] : stateLines.ALL_DONE_LINES;
   }

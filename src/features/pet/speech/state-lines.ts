@@ -34,6 +34,17 @@ export const DROOPY_LINES: Lines = [
   'I was just thinking about you.',
 ];
 
+/** The stored tasks did not load whole, so these lines claim nothing about the list. */
+export const UNKNOWN_LIST_LINES: Lines = [
+  'I’m right here with you.',
+  'Hello, you. I’m glad you came.',
+  'I’ll keep you company.',
+  'We’ll take it one step at a time.',
+  'I’m staying close by.',
+  'It’s good to have you here.',
+  'You and me, side by side.',
+];
+
 /** No open task exists and nothing was completed today. */
 export const EMPTY_LIST_LINES: Lines = [
   'What shall we do first?',
