@@ -1,4 +1,4 @@
-import { openApp, test } from '../support/app';
+import { expect, openApp, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 
 for (const scenario of ['typical', 'empty', 'vacation', 'lapsed'] as const) {
@@ -22,6 +22,13 @@ test('renaming the pet', async ({ page }) => {
   const nameField = page.getByRole('textbox', { name: 'Pet name' });
   await nameField.fill('Sir Whiskerton Marmalade');
   await captureScreen(page, 'you-rename-error');
+});
+
+test('a name of 20 letters', async ({ page }) => {
+  await openApp(page, 'typical', { path: '/you' });
+  await page.getByRole('button', { name: 'Rename Buddy' }).click();
+  const nameField = page.getByRole('textbox', { name: 'Pet name' });
+  await expect(nameField).toBeFocused();
   await nameField.fill('Wolfeschlegelsteinha');
   await page.getByRole('button', { name: 'Save' }).click();
   await captureScreen(page, 'you-long-name');

@@ -20,6 +20,8 @@ import { RenamePetSheet } from './rename-pet-sheet';
 const PORTRAIT_SIZE = 120;
 /** A longer name does not fit beside the portrait at the title size. */
 const MAX_TITLE_NAME_LENGTH = 10;
+/** A longer word would break beside the portrait on a small phone, so the name goes below it. */
+const MAX_INLINE_WORD_LENGTH = 12;
 
 function selectStartDateLabel({ data, moment, locale }: AppState): string {
   const { today } = createMoment(data.settings.welcomeDoneAt ?? moment.now, moment.timeZone);
@@ -47,22 +49,29 @@ export function PetProfileCard(): ReactElement {
   const completionCount = useAppState((state) => state.data.completions.length);
   const pettingCount = useAppState((state) => state.data.petInteractions.length);
   const [isRenaming, setIsRenaming] = useState(false);
+  const isStacked = name.split(' ').some((word) => word.length > MAX_INLINE_WORD_LENGTH);
 
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, isStacked && styles.stackedIdentity]}>
         <View style={styles.portrait}>
           <Pet mood={mood} size={PORTRAIT_SIZE} />
         </View>
-        <View style={styles.details}>
+        <View style={isStacked ? styles.stackedDetails : styles.details}>
           <AppText
             role="heading"
             variant={name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+            isCentered={isStacked}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {name}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered={isStacked}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {`Yours since ${startDateLabel}`}
           </AppText>
           <Button
@@ -72,7 +81,7 @@ export function PetProfileCard(): ReactElement {
             label="Rename"
             accessibilityLabel={`Rename ${name}`}
             onPress={() => setIsRenaming(requireAccess(store))}
-            style={styles.renameButton}
+            style={[styles.renameButton, isStacked && styles.stackedRenameButton]}
           />
         </View>
       </View>
@@ -99,6 +108,9 @@ const useStyles = createStyles(({ colors }) => ({
   portrait: { borderRadius: radius.card, backgroundColor: colors.primaryContainer },
   details: { flex: 1 },
   renameButton: { marginTop: spacing.sm, alignSelf: 'flex-start' },
+  stackedIdentity: { padding: spacing.md, flexDirection: 'column', gap: spacing.xs },
+  stackedDetails: { alignSelf: 'stretch' },
+  stackedRenameButton: { alignSelf: 'center' },
   totals: {
     padding: spacing.sm,
     flexDirection: 'row',
