@@ -5,6 +5,7 @@ import { Paywall } from '@/features/membership';
 import { PetStage } from '@/features/pet';
 import { Button } from '@/ui/components/button';
 import { Screen } from '@/ui/components/screen';
+import { MAX_COMPACT_FONT_SCALE } from '@/ui/theme';
 import { NameStep } from './name-step';
 import { PermissionStep } from './permission-step';
 import { getNameResponse, getTimeResponse, PERMISSION_RESPONSE } from './pet-response';
@@ -24,7 +25,13 @@ export function WelcomeScreen(): ReactElement {
         <Paywall
           petName={name.trim()}
           dismissControl={
-            <Button isCompact variant="secondary" label="Later" onPress={flow.submitStep} />
+            <Button
+              isCompact
+              variant="secondary"
+              label="Later"
+              maxFontScale={MAX_COMPACT_FONT_SCALE}
+              onPress={flow.submitStep}
+            />
           }
           onContinue={flow.submitStep}
         />
@@ -45,7 +52,13 @@ export function WelcomeScreen(): ReactElement {
         onBack={flow.showPreviousStep}
       >
         {step === 'permission' ? (
-          <Button isCompact variant="secondary" label="Not now" onPress={flow.skipPermission} />
+          <Button
+            isCompact
+            variant="secondary"
+            label="Not now"
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
+            onPress={flow.skipPermission}
+          />
         ) : null}
       </WelcomeHeader>
       <WelcomeLayout
