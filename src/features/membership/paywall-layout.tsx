@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState } from '@/core/store/store-context';
 import { PetStage, type PetResponse } from '@/features/pet';
 import { AppText } from '@/ui/components/app-text';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
+
+/** From this window height, wider gaps still leave `PetStage` enough height for its scene. */
+const MIN_TALL_WINDOW_HEIGHT = 940;
 
 interface PaywallLayoutProps {
   pet: PetResponse;
@@ -18,9 +21,10 @@ interface PaywallLayoutProps {
 export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
   const time = useAppState((state) => state.moment.time);
   const bottomInset = useSafeAreaInsets().bottom;
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
-      <View style={styles.content}>
+      <View style={[styles.content, isTall && styles.tallContent]}>
         <PetStage response={props.pet} skyTime={time} />
         <View style={styles.text}>
           <AppText
@@ -53,6 +57,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     gap: spacing.sm,
   },
+  tallContent: { gap: spacing.lg },
   text: { gap: spacing.xxs },
   footer: { paddingTop: spacing.xs, paddingHorizontal: spacing.screen, gap: spacing.xs },
 });
