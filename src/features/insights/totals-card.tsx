@@ -7,6 +7,9 @@ import { AppText } from '@/ui/components/app-text';
 import { Card } from '@/ui/components/card';
 import { createStyles, MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
 
+/** A larger total fills its third of a small phone at the title size. */
+const MAX_TITLE_COUNT = 9999;
+
 export function TotalsCard({ insights }: { insights: ReadyInsights }): ReactElement {
   const styles = useStyles();
   const totals = [
@@ -24,7 +27,7 @@ export function TotalsCard({ insights }: { insights: ReadyInsights }): ReactElem
           style={[styles.cell, index > 0 && styles.separated]}
         >
           <AppText
-            variant="title"
+            variant={insights.totalCount > MAX_TITLE_COUNT ? 'heading' : 'title'}
             color="primary"
             numberOfLines={1}
             adjustsFontSizeToFit

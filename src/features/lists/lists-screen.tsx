@@ -52,7 +52,7 @@ export function ListsScreen(): ReactElement {
       </SortableLists>
       <ScreenFooter>
         {canAddList(lists) ? null : (
-          <AppText variant="caption" color="textSecondary" isCentered>
+          <AppText variant="caption" color="textSecondary" isCentered style={styles.limit}>
             You can have up to {MAX_LIST_COUNT} lists. Delete one to add another.
           </AppText>
         )}
@@ -72,4 +72,5 @@ export function ListsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: spacing.xxs },
+  limit: { paddingBottom: spacing.xs },
 });
