@@ -6,13 +6,13 @@ import { AppText } from '@/ui/components/app-text';
 import { RowGroup } from '@/ui/components/row-group';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/theme';
 
-const CELLS: { key: keyof DataCounts; label: string }[] = [
-  { key: 'openTasks', label: 'Open tasks' },
-  { key: 'completions', label: 'Things done' },
-  { key: 'lists', label: 'Lists' },
-  { key: 'journalEntries', label: 'Moments' },
-  { key: 'photos', label: 'Photos' },
-  { key: 'letters', label: 'Letters' },
+const CELLS: { key: keyof DataCounts; singular: string; plural: string }[] = [
+  { key: 'openTasks', singular: 'Open task', plural: 'Open tasks' },
+  { key: 'completions', singular: 'Thing done', plural: 'Things done' },
+  { key: 'lists', singular: 'List', plural: 'Lists' },
+  { key: 'journalEntries', singular: 'Moment', plural: 'Moments' },
+  { key: 'photos', singular: 'Photo', plural: 'Photos' },
+  { key: 'letters', singular: 'Letter', plural: 'Letters' },
 ];
 const ROWS = [CELLS.slice(0, 3), CELLS.slice(3)];
 
@@ -28,11 +28,11 @@ export function CountGrid({ title, counts, footer }: CountGridProps): ReactEleme
       <RowGroup title={title} footer={footer}>
         {ROWS.map((cells, index) => (
           <View key={index} style={styles.row}>
-            {cells.map(({ key, label }) => (
+            {cells.map(({ key, singular, plural }) => (
               <View
                 key={key}
                 accessible
-                aria-label={`${label}: ${counts[key]}`}
+                aria-label={`${plural}: ${counts[key]}`}
                 role="group"
                 style={styles.cell}
               >
@@ -45,7 +45,7 @@ export function CountGrid({ title, counts, footer }: CountGridProps): ReactEleme
                   isCentered
                   maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 >
-                  {label}
+                  {counts[key] === 1 ? singular : plural}
                 </AppText>
               </View>
             ))}
