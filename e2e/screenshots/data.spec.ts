@@ -37,7 +37,10 @@ test('delete all data', async ({ page }) => {
   await openApp(page, 'typical', { path: '/delete-data' });
   await captureScreen(page, 'data-delete');
   await pressButton(page, 'Delete all data');
-  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  const confirmationField = page.getByRole('textbox', { name: 'Type DELETE to confirm' });
+  // Filling a field before its sheet has opened scrolls the sheet out of position.
+  await expect(confirmationField).toBeFocused();
+  await confirmationField.fill('DELETE');
   await captureScreen(page, 'data-delete-confirm');
   await pressButton(page, 'Delete everything');
   await captureScreen(page, 'data-deleted');

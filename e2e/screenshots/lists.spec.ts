@@ -1,4 +1,4 @@
-import { openApp, test } from '../support/app';
+import { expect, openApp, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 
 test('lists', async ({ page }) => {
@@ -14,6 +14,7 @@ test('only Inbox', async ({ page }) => {
   await openApp(page, 'empty', { path: '/lists' });
   await captureScreen(page, 'lists-empty');
   await page.getByRole('button', { name: /^Inbox/ }).click();
+  await expect(page.getByRole('dialog')).toBeInViewport();
   await captureScreen(page, 'lists-edit-inbox');
 });
 
@@ -25,6 +26,7 @@ test('50 lists', async ({ page }) => {
 test('new list', async ({ page }) => {
   await openApp(page, 'typical', { path: '/lists' });
   await page.getByRole('button', { name: 'New list' }).click();
+  await expect(page.getByRole('dialog')).toBeInViewport();
   await captureScreen(page, 'lists-new');
   await page.getByRole('textbox', { name: 'Name' }).fill('home');
   await page.getByRole('button', { name: 'Create list' }).click();
@@ -39,6 +41,7 @@ test('new list', async ({ page }) => {
 test('edit and delete', async ({ page }) => {
   await openApp(page, 'typical', { path: '/lists' });
   await page.getByRole('button', { name: /^Work/ }).click();
+  await expect(page.getByRole('dialog')).toBeInViewport();
   await captureScreen(page, 'lists-edit');
   await page.getByRole('button', { name: 'Delete list' }).click();
   await captureScreen(page, 'lists-deleted');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openApp, pressDevControls, test } from '../support/app';
+import { expect, openApp, pressDevControls, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 
 async function scrollToText(page: Page, text: string) {
@@ -49,7 +49,7 @@ test('return', async ({ page }) => {
   await pressDevControls(page, '+1 week');
   await captureScreen(page, 'vacation-greeting');
 
-  await page.getByRole('dialog', { name: 'Welcome back' }).waitFor();
+  await expect(page.getByRole('dialog', { name: 'Welcome back' })).toBeInViewport();
   await captureScreen(page, 'vacation-welcome-back');
 
   await page.getByRole('button', { name: 'Skip Take out the recycling' }).click();
@@ -62,7 +62,7 @@ test('return', async ({ page }) => {
 test('return to many tasks', async ({ page }) => {
   await openApp(page, 'many-due-today');
   await pressDevControls(page, '+1 week');
-  await page.getByRole('dialog', { name: 'Welcome back' }).waitFor();
+  await expect(page.getByRole('dialog', { name: 'Welcome back' })).toBeInViewport();
   await captureScreen(page, 'vacation-welcome-back-many');
 });
 
@@ -72,6 +72,6 @@ test('return to one task with a long title', async ({ page }) => {
   await quickAdd.fill('Ask the neighbors to collect the parcels and feed the fish, '.repeat(3));
   await quickAdd.press('Enter');
   await pressDevControls(page, '+1 week');
-  await page.getByRole('dialog', { name: 'Welcome back' }).waitFor();
+  await expect(page.getByRole('dialog', { name: 'Welcome back' })).toBeInViewport();
   await captureScreen(page, 'vacation-welcome-back-one');
 });

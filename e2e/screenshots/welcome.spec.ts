@@ -1,4 +1,4 @@
-import { openApp, test } from '../support/app';
+import { expect, openApp, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 
 const KEYBOARD_HEIGHT = 260;
@@ -9,6 +9,7 @@ test('welcome steps', async ({ page }) => {
   await page.getByRole('button', { name: 'Continue' }).click();
   await captureScreen(page, 'welcome-time');
   await page.getByRole('button', { name: 'Morning rundown' }).click();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
   await page.getByTestId('date-time-picker').fill('06:30');
   await captureScreen(page, 'welcome-time-picker');
   await page.getByRole('button', { name: 'Done' }).click();
