@@ -1,6 +1,7 @@
 export type ExportFileFault =
   | { cause: 'empty' | 'notText' | 'foreign' | 'truncated' | 'newer' | 'severalExports' }
   | { cause: 'damagedZip' | 'unsupportedZip' | 'jsonTooLarge' | 'photoTooLarge' }
+  | { cause: 'timestampsInSeconds' }
   /** `path` is the position of the value under `data`, such as `['tasks', 3, 'dueDate']`. */
   | { cause: 'invalid'; path: PropertyKey[] };
 

@@ -90,13 +90,12 @@ function isInSeconds(value: number, expected: Timestamp): boolean {
  * apart. This compares the pairs of values that the app takes from one reading of the clock.
  */
 function assertMillisecondTimestamps({ exportedAt, data }: ExportDocument): void {
-  if (isInSeconds(data.pet.lastUpdated, exportedAt))
-    throw new ExportFileError({ cause: 'invalid', path: ['pet', 'lastUpdated'] });
-  const index = data.completions.findIndex(({ completedAt, localDate }) =>
-    isInSeconds(completedAt, toUtcTimestamp(localDate, '12:00')),
-  );
-  if (index >= 0)
-    throw new ExportFileError({ cause: 'invalid', path: ['completions', index, 'completedAt'] });
+  const hasSeconds =
+    isInSeconds(data.pet.lastUpdated, exportedAt) ||
+    data.completions.some(({ completedAt, localDate }) =>
+      isInSeconds(completedAt, toUtcTimestamp(localDate, '12:00')),
+    );
+  if (hasSeconds) throw new ExportFileError({ cause: 'timestampsInSeconds' });
 }
 
 /** Drops unknown properties. Throws `ExportFileError` unless every record is valid. */

@@ -36,6 +36,11 @@ const FAILURES: Record<Exclude<ExportFileFault['cause'], 'invalid'>, Failure> = 
     title: 'This zip file can’t be opened',
     message: 'It has a password or unusual compression. Unzip it, then compress it again in Files.',
   },
+  timestampsInSeconds: {
+    title: 'The times in this export were changed',
+    message:
+      'They are in seconds, and an export keeps them in milliseconds. Choose the original file.',
+  },
   jsonTooLarge: {
     title: 'This file is too large',
     message: `An export can hold up to ${MAX_JSON_MEGABYTES} MB of text.`,
