@@ -17,6 +17,7 @@ const COLLECTION_LABELS: Record<ExportedName, string> = {
 export function describeKey(key: PropertyKey): string {
   const name = EXPORTED_NAMES.find((candidate) => candidate === key);
   if (name) return COLLECTION_LABELS[name];
+  if (key === 'membership') return 'membership status';
   return key === PENDING_CHANGES_KEY ? 'latest changes' : 'app preferences';
 }
 

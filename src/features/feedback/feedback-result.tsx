@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FeedbackMail } from '@/core/domain/feedback-mail';
 import type { MailOutcome } from '@/core/store/feedback-actions';
+import { isFrozenMood } from '@/core/domain/mood';
 import { useMood } from '@/core/store/use-mood';
 import { DataHero } from '@/features/backup';
 import { AppText } from '@/ui/components/app-text';
@@ -51,7 +52,7 @@ export function FeedbackResult({
 }: FeedbackResultProps): ReactElement {
   const mood = useMood();
   // These two moods are states. Any other depends on the score, which this screen ignores.
-  const pausedMood = mood === 'sleeping' || mood === 'away' ? mood : undefined;
+  const pausedMood = isFrozenMood(mood) ? mood : undefined;
   const title = TITLES[outcome.status];
   const nextStep = describeNextStep(outcome);
   const isOpened = outcome.status === 'opened';
