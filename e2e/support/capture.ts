@@ -9,6 +9,8 @@ const ANIMATION_TIMEOUT_MS = 700;
  */
 export async function captureScreen(page: Page, name: string) {
   const { name: projectName, metadata } = test.info().project;
+  // A background task runs only after React's deferred renders.
+  await page.evaluate('scheduler.postTask(() => {}, { priority: "background" })');
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   if (metadata.textScale) {
     await scaleText(page, metadata.textScale);
