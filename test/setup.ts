@@ -4,7 +4,11 @@ import { MONDAY_MORNING } from './builders';
 
 fc.configureGlobal({ seed: 20270111 });
 
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  // The shipped mock has no `css`.
+  css: { keyframes: (keyframes: object) => keyframes },
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatDate } from '@/core/domain/format';
 import type { JournalEntry } from '@/core/domain/journal-entry';
@@ -16,7 +16,6 @@ type ListItem = JournalMonth | JournalEntry;
 
 /** The default anchors the viewport to a row, which would keep a new first entry out of view. */
 const NO_SCROLL_ANCHOR = { disabled: true };
-const NO_ENTRIES: JournalEntry[] = [];
 
 function isMonth(item: ListItem): item is JournalMonth {
   return 'entries' in item;
@@ -55,11 +54,9 @@ interface EntryListProps {
 export function EntryList({ entries, header }: EntryListProps): ReactElement {
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const paddingBottom = useTabBarClearance() + FLOATING_BUTTON_CLEARANCE;
-  // The first frame has only the header. The entries follow in an interruptible render.
-  const deferredEntries = useDeferredValue(entries, NO_ENTRIES);
   const items = useMemo(
-    () => groupEntriesByMonth(deferredEntries).flatMap((month) => [month, ...month.entries]),
-    [deferredEntries],
+    () => groupEntriesByMonth(entries).flatMap((month) => [month, ...month.entries]),
+    [entries],
   );
   useScrollToTop(listRef);
   return (

@@ -1,6 +1,6 @@
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import Animated, { css, type CSSKeyframesRule } from 'react-native-reanimated';
 import { useIsMotionReduced } from '@/ui/motion';
 import {
   createFlowerDrawing,
@@ -12,24 +12,24 @@ import {
 import { SCENE_FRAME } from './art/scene-layers';
 import { DrawingView, getBoxStyle } from './drawing-view';
 
-type Animations = Record<'added' | 'removed', CSSAnimationKeyframes>;
+type Animations = Record<'added' | 'removed', CSSKeyframesRule>;
 
 const DURATIONS_MS = { added: 900, removed: 350 };
 const SCALE_ANIMATIONS: Animations = {
-  added: {
+  added: css.keyframes({
     '0%': { transform: [{ scale: 0.01 }, { rotate: '-16deg' }] },
     '45%': { transform: [{ scale: 1.25 }, { rotate: '9deg' }] },
     '72%': { transform: [{ scale: 0.95 }, { rotate: '-5deg' }] },
     '100%': { transform: [{ scale: 1 }, { rotate: '0deg' }] },
-  },
-  removed: {
+  }),
+  removed: css.keyframes({
     from: { opacity: 1, transform: [{ scale: 1 }] },
     to: { opacity: 0, transform: [{ scale: 0.01 }] },
-  },
+  }),
 };
 const FADE_ANIMATIONS: Animations = {
-  added: { from: { opacity: 0 }, to: { opacity: 1 } },
-  removed: { from: { opacity: 1 }, to: { opacity: 0 } },
+  added: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
+  removed: css.keyframes({ from: { opacity: 1 }, to: { opacity: 0 } }),
 };
 
 const FlowerView = memo(function FlowerView({ effort, slotIndex, status }: PlacedFlower) {

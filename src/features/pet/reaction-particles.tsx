@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
 import type { Effort } from '@/core/domain/task';
 import { useIsMotionReduced } from '@/ui/motion';
 import { createSparkle, HEART, PET_FRAME } from './art/pet-drawings';
@@ -19,18 +19,18 @@ const PARTICLES = [
   [36, 26, 17], [206, 18, 22], [-10, 84, 26], [252, 66, 24], [24, 172, 20],
 ] as const;
 
-const RISE_KEYFRAMES: CSSAnimationKeyframes = {
+const RISE_KEYFRAMES = css.keyframes({
   '0%': { opacity: 0, transform: [{ translateY: '70%' }, { scale: 0.2 }, { rotate: '-20deg' }] },
   '30%': { opacity: 1, transform: [{ translateY: '0%' }, { scale: 1.1 }, { rotate: '0deg' }] },
   '70%': { opacity: 1, transform: [{ translateY: '-30%' }, { scale: 1 }, { rotate: '8deg' }] },
   '100%': { opacity: 0, transform: [{ translateY: '-70%' }, { scale: 0.7 }, { rotate: '14deg' }] },
-};
-const FADE_KEYFRAMES: CSSAnimationKeyframes = {
+});
+const FADE_KEYFRAMES = css.keyframes({
   '0%': { opacity: 0 },
   '30%': { opacity: 1 },
   '70%': { opacity: 1 },
   '100%': { opacity: 0 },
-};
+});
 
 function getParticleCount(reaction: PetReaction): number {
   if (reaction.kind === 'undo') return 0;

@@ -23,8 +23,6 @@ export interface Toast {
 
 interface ToastState {
   toast?: Toast;
-  /** Increases with each toast. */
-  toastCount: number;
   /** Mounted hosts in order. The last one shows the toast. */
   hostIds: string[];
   /** Mounted footers in order. The toast stays above the last one. */
@@ -38,7 +36,6 @@ interface ToastState {
 function createToastStore(): StoreApi<ToastState> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return createStore<ToastState>((set, get) => ({
-    toastCount: 0,
     hostIds: [],
     footers: [],
     toastHeight: MIN_TOAST_HEIGHT,
@@ -46,7 +43,7 @@ function createToastStore(): StoreApi<ToastState> {
       clearTimeout(timer);
       timer = setTimeout(get().hideToast, toast.durationMs ?? DEFAULT_DURATION_MS);
       AccessibilityInfo.announceForAccessibility(toast.message);
-      set({ toast, toastCount: get().toastCount + 1 });
+      set({ toast });
     },
     hideToast() {
       clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,10 +22,12 @@ export function ToastHost(): ReactElement {
   const bottom = Math.max(useTabBarClearance(), footerHeight + spacing.xs);
   // A footer rises with the keyboard, which then covers its bottom inset.
   const keyboardGap = Math.max(spacing.sm, footerHeight - bottomInset + spacing.xs);
-  const toast = useStore(store, (state) =>
+  const latestToast = useStore(store, (state) =>
     state.hostIds.at(-1) === hostId ? state.toast : undefined,
   );
-  const toastCount = useStore(store, (state) => state.toastCount);
+  // A toast mounts after the frame that shows the tap's own result, and it leaves at once.
+  const deferredToast = useDeferredValue(latestToast);
+  const toast = latestToast === deferredToast ? latestToast : undefined;
 
   useEffect(() => {
     store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
@@ -42,7 +44,6 @@ export function ToastHost(): ReactElement {
     <KeyboardStickyView offset={{ opened: bottom - keyboardGap }} style={[styles.host, { bottom }]}>
       {toast ? (
         <FadeIn
-          key={toastCount}
           role="status"
           onLayout={(event) => store.setState({ toastHeight: event.nativeEvent.layout.height })}
           style={styles.toast}

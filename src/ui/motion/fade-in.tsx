@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
 import { useIsMotionReduced } from './reduced-motion';
 
 export const ENTER_DURATION_MS = 240;
 
-const FADE_KEYFRAMES: CSSAnimationKeyframes = { from: { opacity: 0 }, to: { opacity: 1 } };
-const RISE_KEYFRAMES: CSSAnimationKeyframes = {
+const FADE_KEYFRAMES = css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } });
+const RISE_KEYFRAMES = css.keyframes({
   from: { opacity: 0, transform: [{ translateY: 8 }] },
   to: { opacity: 1, transform: [{ translateY: 0 }] },
-};
+});
 
 /** Animates its content in on mount. Change its `key` to play it again. */
 export function FadeIn({ style, ...props }: ViewProps): ReactElement {

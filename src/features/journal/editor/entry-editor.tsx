@@ -16,6 +16,7 @@ import {
 } from '@/core/domain/journal-form';
 import { useAppState } from '@/core/store/store-context';
 import { Button } from '@/ui/components/button';
+import { Deferred } from '@/ui/components/deferred';
 import { Notice } from '@/ui/components/notice';
 import { ScrollContent } from '@/ui/components/scroll-content';
 import { playHaptic } from '@/ui/motion';
@@ -72,29 +73,32 @@ export function EntryEditor(props: EntryEditorProps): ReactElement {
   return (
     <FormProvider {...form}>
       <EditorHeader title={heading} onSave={() => void submitForm()} />
-      <ScrollContent>
-        <View style={styles.page}>
-          {canEdit ? null : (
-            <Notice
-              icon={BookOpen}
-              title="Always yours to read"
-              message="Saving changes needs a membership."
+      {/* The modal slides up, so the fields are off screen in its first frame. */}
+      <Deferred>
+        <ScrollContent>
+          <View style={styles.page}>
+            {canEdit ? null : (
+              <Notice
+                icon={BookOpen}
+                title="Always yours to read"
+                message="Saving changes needs a membership."
+              />
+            )}
+            <DateField latestDate={latestDate} />
+            <EntryTextField shouldFocus={initialFields.text === ''} />
+          </View>
+          <MoodField />
+          <PhotoField status={photoImport.status} onPick={photoImport.startImport} />
+          {onDelete ? (
+            <Button
+              variant="destructive"
+              icon={Trash}
+              label="Delete entry"
+              onPress={() => commitAndClose(onDelete)}
             />
-          )}
-          <DateField latestDate={latestDate} />
-          <EntryTextField shouldFocus={initialFields.text === ''} />
-        </View>
-        <MoodField />
-        <PhotoField status={photoImport.status} onPick={photoImport.startImport} />
-        {onDelete ? (
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label="Delete entry"
-            onPress={() => commitAndClose(onDelete)}
-          />
-        ) : null}
-      </ScrollContent>
+          ) : null}
+        </ScrollContent>
+      </Deferred>
       {discardSheet}
     </FormProvider>
   );

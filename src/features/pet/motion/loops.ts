@@ -1,8 +1,8 @@
-import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { css, type CSSAnimationKeyframes, type CSSKeyframesRule } from 'react-native-reanimated';
 import type { LoopName } from '../art/layer';
 
 interface Loop {
-  keyframes: CSSAnimationKeyframes;
+  keyframes: CSSKeyframesRule;
   durationMs: number;
   /** Whether `durationMs` is divided by the pet's tempo. */
   followsTempo?: boolean;
@@ -10,22 +10,18 @@ interface Loop {
 
 type Keyframe = CSSAnimationKeyframes[string];
 
-function createOscillation(start: Keyframe, middle: Keyframe): CSSAnimationKeyframes {
-  return { '0%': start, '50%': middle, '100%': start };
+function createOscillation(start: Keyframe, middle: Keyframe): CSSKeyframesRule {
+  return css.keyframes({ '0%': start, '50%': middle, '100%': start });
 }
 
 /** Holds `rest`, and briefly reaches `peak` at each of `percentages` of the cycle. */
-function createPulses(
-  rest: Keyframe,
-  peak: Keyframe,
-  percentages: number[],
-): CSSAnimationKeyframes {
+function createPulses(rest: Keyframe, peak: Keyframe, percentages: number[]): CSSKeyframesRule {
   const entries = percentages.flatMap((percentage) => [
     [`${percentage - 0.5}%`, rest],
     [`${percentage}%`, peak],
     [`${percentage + 0.75}%`, rest],
   ]);
-  return { '0%': rest, ...Object.fromEntries(entries), '100%': rest };
+  return css.keyframes({ '0%': rest, ...Object.fromEntries(entries), '100%': rest });
 }
 
 function createRotation(degrees: number): Keyframe {
@@ -65,7 +61,7 @@ export const LOOPS: Record<LoopName, Loop> = {
     durationMs: 17_000,
   },
   glance: {
-    keyframes: {
+    keyframes: css.keyframes({
       '0%': createOffset(0, 0),
       '28%': createOffset(0, 0),
       '30%': createOffset(-1.6, 0.4),
@@ -76,18 +72,18 @@ export const LOOPS: Record<LoopName, Loop> = {
       '87%': createOffset(1.6, -0.6),
       '89%': createOffset(0, 0),
       '100%': createOffset(0, 0),
-    },
+    }),
     durationMs: 23_000,
   },
   fly: {
-    keyframes: {
+    keyframes: css.keyframes({
       '0%': createOffset(0, 0),
       '20%': createOffset(6, -9),
       '45%': createOffset(-4, -13),
       '65%': createOffset(-10, -2),
       '85%': createOffset(-3, 8),
       '100%': createOffset(0, 0),
-    },
+    }),
     durationMs: 14_000,
   },
   flap: {
@@ -103,11 +99,11 @@ export const LOOPS: Record<LoopName, Loop> = {
   },
   shimmer: { keyframes: createOscillation({ opacity: 0.95 }, { opacity: 0.35 }), durationMs: 4600 },
   float: {
-    keyframes: {
+    keyframes: css.keyframes({
       '0%': { opacity: 0, transform: [{ translateY: '3%' }] },
       '40%': { opacity: 1, transform: [{ translateY: '0%' }] },
       '100%': { opacity: 0, transform: [{ translateY: '-5%' }] },
-    },
+    }),
     durationMs: 4200,
   },
   drift: {

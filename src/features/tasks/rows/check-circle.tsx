@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
 import { Icon } from '@/ui/components/icon';
 import { useIsMotionReduced } from '@/ui/motion';
 import { createStyles, radius } from '@/ui/theme';
@@ -11,11 +11,11 @@ const CIRCLE_SIZE = 26;
 export const CHECK_TARGET_WIDTH = 56;
 
 const FILL_ANIMATION = {
-  animationName: {
+  animationName: css.keyframes({
     from: { transform: [{ scale: 0.7 }] },
     '55%': { transform: [{ scale: 1.18 }] },
     to: { transform: [{ scale: 1 }] },
-  },
+  }),
   animationDuration: 260,
   animationTimingFunction: 'ease-out',
 } satisfies CSSAnimationProperties;

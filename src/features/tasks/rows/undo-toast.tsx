@@ -1,27 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { UNDO_TIMEOUT_MS } from '@/core/domain/completion';
 import type { Task } from '@/core/domain/task';
 import { selectVariant } from '@/core/domain/variants';
 import type { AppStore } from '@/core/store/app-store';
 import { reopenTask } from '@/core/store/task-actions';
-import { PetFace, type PetReaction } from '@/features/pet';
-import { Deferred } from '@/ui/components/deferred';
+import { PetFace } from '@/features/pet';
 import type { Toast } from '@/ui/components/toast-context';
 import { COMPLETION_LINES } from './completion-lines';
 
 const PET_FACE_SIZE = 40;
-
-/** Mounts the face's SVG after the frame that responds to the tap, while the toast is still faint. */
-function DeferredPetFace({ reaction }: { reaction: PetReaction }): ReactElement {
-  return (
-    <View style={{ width: PET_FACE_SIZE, height: PET_FACE_SIZE }}>
-      <Deferred>
-        <PetFace size={PET_FACE_SIZE} reaction={reaction} />
-      </Deferred>
-    </View>
-  );
-}
 
 export function createUndoToast(message: string, leading: ReactNode, onUndo: () => void): Toast {
   return {
@@ -39,7 +26,10 @@ export function createCompletionToast(store: AppStore, task: Task, completionId:
   return createUndoToast(
     // A replacer function keeps `$` patterns in the name literal.
     line.replace('{name}', () => pet.name),
-    <DeferredPetFace reaction={{ id: completionId, kind: 'completion', effort: task.effort }} />,
+    <PetFace
+      size={PET_FACE_SIZE}
+      reaction={{ id: completionId, kind: 'completion', effort: task.effort }}
+    />,
     () => reopenTask(store, completionId),
   );
 }
