@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router, type Href } from 'expo-router';
 import FolderCog from 'lucide-react-native/icons/folder-cog';
-import { memo, useCallback, useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/core/domain/format';
 import { findRecord } from '@/core/domain/records';
@@ -35,11 +35,12 @@ function useTaskFilter(): [TaskFilter, (filter: TaskFilter) => void] {
   return [isListDeleted ? ALL_TASKS : filter, setFilter];
 }
 
-const TasksContent = memo(function TasksContent({ order }: { order: SortOrder }): ReactElement {
+function TasksContent(): ReactElement {
   const store = useAppStore();
   const showToast = useShowToast();
   const listRef = useRef<FlashListRef<TaskItem>>(null);
   const [filter, setFilter] = useTaskFilter();
+  const order = useAppState((state) => state.data.settings.taskSortOrder ?? 'dueDate');
   const [query, setQuery] = useState('');
   const { items, matchCount, loadNextPage } = useTaskItems(filter, order, query);
 
@@ -103,15 +104,12 @@ const TasksContent = memo(function TasksContent({ order }: { order: SortOrder })
       />
     </Screen>
   );
-});
+}
 
 export function TasksScreen(): ReactElement {
-  const order = useAppState((state) => state.data.settings.taskSortOrder ?? 'dueDate');
-  // The sort sheet starts to close before the rows are rendered in their new order.
-  const deferredOrder = useDeferredValue(order);
   return (
     <RowsProvider>
-      <TasksContent order={deferredOrder} />
+      <TasksContent />
     </RowsProvider>
   );
 }

@@ -19,10 +19,14 @@ export interface Toast {
   leading?: ReactNode;
   action?: { label: string; onPress: () => void };
   durationMs?: number;
+  /** Mounts the toast after the next frame, for a tap that shows a result of its own. */
+  isDeferred?: boolean;
 }
 
 interface ToastState {
   toast?: Toast;
+  /** Increases with each toast. */
+  toastCount: number;
   /** Mounted hosts in order. The last one shows the toast. */
   hostIds: string[];
   /** Mounted footers in order. The toast stays above the last one. */
@@ -36,6 +40,7 @@ interface ToastState {
 function createToastStore(): StoreApi<ToastState> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return createStore<ToastState>((set, get) => ({
+    toastCount: 0,
     hostIds: [],
     footers: [],
     toastHeight: MIN_TOAST_HEIGHT,
@@ -43,7 +48,7 @@ function createToastStore(): StoreApi<ToastState> {
       clearTimeout(timer);
       timer = setTimeout(get().hideToast, toast.durationMs ?? DEFAULT_DURATION_MS);
       AccessibilityInfo.announceForAccessibility(toast.message);
-      set({ toast });
+      set({ toast, toastCount: get().toastCount + 1 });
     },
     hideToast() {
       clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useId, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { FadeIn, PressableScale } from '../motion';
 import { useTabBarClearance } from '../navigation/tab-bar-metrics';
 import { createStyles, radius, sizes, spacing } from '../theme';
 import { AppText } from './app-text';
+import { Deferred } from './deferred';
 import { MIN_TOAST_HEIGHT, useToastStore } from './toast-context';
 
 /** Beyond this scale, long words no longer fit between the icon and the action on a small phone. */
@@ -22,12 +23,10 @@ export function ToastHost(): ReactElement {
   const bottom = Math.max(useTabBarClearance(), footerHeight + spacing.xs);
   // A footer rises with the keyboard, which then covers its bottom inset.
   const keyboardGap = Math.max(spacing.sm, footerHeight - bottomInset + spacing.xs);
-  const latestToast = useStore(store, (state) =>
+  const toast = useStore(store, (state) =>
     state.hostIds.at(-1) === hostId ? state.toast : undefined,
   );
-  // A toast mounts after the frame that shows the tap's own result, and it leaves at once.
-  const deferredToast = useDeferredValue(latestToast);
-  const toast = latestToast === deferredToast ? latestToast : undefined;
+  const toastCount = useStore(store, (state) => state.toastCount);
 
   useEffect(() => {
     store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
@@ -40,36 +39,39 @@ export function ToastHost(): ReactElement {
     toast?.action?.onPress();
   }
 
+  const content = toast ? (
+    <FadeIn
+      key={toastCount}
+      role="status"
+      onLayout={(event) => store.setState({ toastHeight: event.nativeEvent.layout.height })}
+      style={styles.toast}
+    >
+      {toast.leading ? <View aria-hidden>{toast.leading}</View> : null}
+      <AppText
+        variant="bodyMedium"
+        color="onInverseSurface"
+        maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+        style={styles.message}
+      >
+        {toast.message}
+      </AppText>
+      {toast.action ? (
+        <PressableScale onPress={runAction} style={styles.action}>
+          <AppText
+            variant="button"
+            color="inversePrimary"
+            maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+          >
+            {toast.action.label}
+          </AppText>
+        </PressableScale>
+      ) : null}
+    </FadeIn>
+  ) : null;
+
   return (
     <KeyboardStickyView offset={{ opened: bottom - keyboardGap }} style={[styles.host, { bottom }]}>
-      {toast ? (
-        <FadeIn
-          role="status"
-          onLayout={(event) => store.setState({ toastHeight: event.nativeEvent.layout.height })}
-          style={styles.toast}
-        >
-          {toast.leading ? <View aria-hidden>{toast.leading}</View> : null}
-          <AppText
-            variant="bodyMedium"
-            color="onInverseSurface"
-            maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
-            style={styles.message}
-          >
-            {toast.message}
-          </AppText>
-          {toast.action ? (
-            <PressableScale onPress={runAction} style={styles.action}>
-              <AppText
-                variant="button"
-                color="inversePrimary"
-                maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
-              >
-                {toast.action.label}
-              </AppText>
-            </PressableScale>
-          ) : null}
-        </FadeIn>
-      ) : null}
+      {toast?.isDeferred ? <Deferred key={toastCount}>{content}</Deferred> : content}
     </KeyboardStickyView>
   );
 }

@@ -23,7 +23,7 @@ export function createUndoToast(message: string, leading: ReactNode, onUndo: () 
 export function createCompletionToast(store: AppStore, task: Task, completionId: string): Toast {
   const { pet, completions } = store.getState().data;
   const line = selectVariant(COMPLETION_LINES[task.effort], completions.length);
-  return createUndoToast(
+  const toast = createUndoToast(
     // A replacer function keeps `$` patterns in the name literal.
     line.replace('{name}', () => pet.name),
     <PetFace
@@ -32,4 +32,5 @@ export function createCompletionToast(store: AppStore, task: Task, completionId:
     />,
     () => reopenTask(store, completionId),
   );
+  return { ...toast, isDeferred: true };
 }
