@@ -55,10 +55,11 @@
           margin-left: -31px !important;
         }
       }
-      /* A covered screen keeps its layout, as on iOS. With no size, FlashList mounts every row. */
+      /* A covered screen keeps its layout, as on iOS. With no size, FlashList mounts every row.
+         `visibility` is inherited, so it would restyle the whole screen on each navigation. */
       div[aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       /* react-native-safe-area-context reads its insets from the padding of this element. */
       body > div:empty:not(#root) {
