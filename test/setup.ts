@@ -4,11 +4,12 @@ import { MONDAY_MORNING } from './builders';
 
 fc.configureGlobal({ seed: 20270111 });
 
-jest.mock('react-native-reanimated', () => ({
+// The shipped mock has no `css`. It is extended here because expo-router's test helpers load it too.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
-  // The shipped mock has no `css`.
   css: { keyframes: (keyframes: object) => keyframes },
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
