@@ -23,7 +23,13 @@ export function useReviewSubmit(): ReviewSubmit {
   const previousDueDatesRef = useRef<DueDates>(undefined);
 
   function undoAnswer(): void {
-    if (previousDueDatesRef.current) undoReview(store, previousDueDatesRef.current);
+    if (previousDueDatesRef.current) {
+      undoReview(store, previousDueDatesRef.current);
+      return;
+    }
+    // The answer is not applied yet, so it is withdrawn and the sheet opens again.
+    isSubmittedRef.current = false;
+    setIsSubmitted(false);
   }
 
   function submitAnswer(answer: ReviewAnswer): void {
@@ -37,7 +43,7 @@ export function useReviewSubmit(): ReviewSubmit {
       showToast({ message, action: { label: 'Undo', onPress: undoAnswer } });
     }
     runAfterFrame(() => {
-      previousDueDatesRef.current = answerReview(store, answer);
+      if (isSubmittedRef.current) previousDueDatesRef.current = answerReview(store, answer);
     });
   }
 

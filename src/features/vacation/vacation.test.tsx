@@ -227,6 +227,15 @@ describe('the welcome-back sheet', () => {
     expect(querySheet()).toBeOnTheScreen();
   });
 
+  it('moves nothing when undo precedes the next frame', async () => {
+    const services = await renderReturn(buildAwayData([CALL]));
+    pressSheetButton('Move to today');
+    pressButton('Undo');
+    await advanceTimers(FRAME_TIMEOUT_MS);
+    expect(await readDueDates(services)).toEqual(['2027-01-12']);
+    expect(querySheet()).toBeOnTheScreen();
+  });
+
   it.each([
     [1, ['Call', 'Move to today']],
     [2, ['Move to today', 'Call']],
