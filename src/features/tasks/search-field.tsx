@@ -1,6 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import { memo, startTransition, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/components/icon';
 import { IconButton } from '@/ui/components/icon-button';
@@ -8,7 +8,7 @@ import { TextField } from '@/ui/components/text-field';
 import { sizes, spacing } from '@/ui/theme';
 
 interface SearchFieldProps {
-  /** Called with the trimmed text in a transition, so that the results never delay typing. */
+  /** Called with the trimmed text. */
   onSearch: (query: string) => void;
 }
 
@@ -17,7 +17,8 @@ export const SearchField = memo(function SearchField({ onSearch }: SearchFieldPr
 
   function changeText(value: string): void {
     setText(value);
-    startTransition(() => onSearch(value.trim()));
+    // Not a transition: FlashList mutates its layouts during render, so an interruption can throw.
+    onSearch(value.trim());
   }
 
   return (
