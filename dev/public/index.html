@@ -23,6 +23,8 @@
       }
       * {
         scrollbar-width: none;
+        /* iOS keeps the scroll offset when content above the viewport changes size. */
+        overflow-anchor: none;
       }
       input,
       textarea {

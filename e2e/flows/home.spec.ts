@@ -1,5 +1,6 @@
+import { scaleText } from '../support/accessibility';
 import { expect, openApp, relaunchApp, test } from '../support/app';
-import { addTask, getCheckbox, getRow, swipeRow } from '../support/task-rows';
+import { addTask, getCheckbox, getRow, scrollList, swipeRow } from '../support/task-rows';
 
 test('tasks are added, completed, undone, swiped and edited, and survive a relaunch', async ({
   page,
@@ -58,4 +59,28 @@ test('Pick something small scrolls to a task far down the list', async ({ page }
   await openApp(page, 'many-due-today');
   await page.getByRole('button', { name: 'Pick something small' }).click();
   await expect(page.getByText('Start with this one')).toBeInViewport();
+});
+
+test('quick add keeps its text while it is scrolled far off screen', async ({ page }) => {
+  await openApp(page, 'many-due-today');
+  const field = page.getByRole('textbox', { name: 'Add a task' });
+  await field.fill('Buy apric');
+  await scrollList(page, 6000);
+  await scrollList(page, -6000);
+  await expect(field).toHaveValue('Buy apric');
+});
+
+test('rows reach the top of the screen after the text is enlarged far down the list', async ({
+  page,
+}) => {
+  await openApp(page, 'many-due-today');
+  await scrollList(page, 4000);
+  await scaleText(page, 2);
+  const getTopGap = () =>
+    page
+      .getByRole('checkbox')
+      .evaluateAll((checkboxes) =>
+        Math.min(...checkboxes.map((checkbox) => Math.abs(checkbox.getBoundingClientRect().top))),
+      );
+  await expect.poll(getTopGap).toBeLessThan(100);
 });

@@ -5,7 +5,7 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { memo, type ReactElement, type RefObject } from 'react';
+import { memo, useMemo, type ReactElement, type RefObject } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useTabBarClearance } from '@/ui/navigation/tab-bar-metrics';
 import { KeyboardScrollView } from './keyboard-scroll-view';
@@ -55,14 +55,15 @@ function getItemKey(item: TaskItem): string {
   return item.key;
 }
 
+/** An element is the only item of its type, so its view is never recycled for another. */
 function getItemType(item: TaskItem): string {
-  return item.type;
+  return item.type === 'element' ? item.key : item.type;
 }
 
 interface TaskItemListProps extends Pick<FlashListProps<TaskItem>, 'onScroll' | 'onEndReached'> {
   listRef: RefObject<FlashListRef<TaskItem> | null>;
   items: TaskItem[];
-  /** It is never recycled, so text fields belong here. */
+  /** It stays mounted at any scroll offset, so text fields belong here. */
   header: ReactElement;
   emptyState?: ReactElement;
 }
@@ -76,18 +77,23 @@ export function TaskItemList({
   ...props
 }: TaskItemListProps): ReactElement {
   const paddingBottom = useTabBarClearance() + END_CLEARANCE;
+  // With `ListHeaderComponent`, FlashList mounts a full screen of rows below the header, and mounts
+  // the wrong rows after the header's height changes off screen.
+  const data = useMemo<TaskItem[]>(
+    () => [{ type: 'element', key: 'header', element: header }, ...items],
+    [header, items],
+  );
   useScrollToTop(listRef);
   return (
     <FlashList
       {...props}
       ref={listRef}
-      data={items}
+      data={data}
       drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListFooterComponent={items.length === 0 ? emptyState : undefined}
       renderScrollComponent={KeyboardScrollView}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={{ paddingBottom }}
