@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { LocalTime } from '@/core/domain/local-date';
 import type { Mood } from '@/core/domain/mood';
 import { AppText } from '@/ui/components/app-text';
@@ -11,7 +11,9 @@ import { SpeechBubble } from './speech-bubble';
 
 const SCENE_ASPECT_RATIO = 4 / 3;
 const MIN_HEIGHT = 88;
-const MAX_HEIGHT = 440;
+const MAX_HEIGHT = 336;
+/** A fraction of the width. A taller scene is cropped at its sides, through the sun. */
+const MAX_HEIGHT_RATIO = 0.84;
 /** Below this height, the speech bubble would cover the pet's face. */
 const MIN_SCENE_HEIGHT = 240;
 /** The same limit as a fraction of the width, for a scene that is cropped at its top. */
@@ -33,10 +35,15 @@ interface PetStageProps {
 export function PetStage({ response, skyTime }: PetStageProps): ReactElement {
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 0, height: MAX_HEIGHT });
+  const contentWidth = useWindowDimensions().width - 2 * spacing.screen;
+  const maxHeight = Math.min(contentWidth * MAX_HEIGHT_RATIO, MAX_HEIGHT);
   const { speech, ...petProps } = response;
   const sceneWidth = Math.max(height * SCENE_ASPECT_RATIO, width);
   return (
-    <View style={styles.area} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+    <View
+      style={[styles.area, { maxHeight }]}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+    >
       {height >= Math.max(MIN_SCENE_HEIGHT, width * MIN_SCENE_HEIGHT_RATIO) ? (
         <View style={styles.frame}>
           <View style={[styles.scene, { width: sceneWidth }]}>
@@ -65,7 +72,7 @@ export function PetStage({ response, skyTime }: PetStageProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  area: { flexGrow: 1, minHeight: MIN_HEIGHT, maxHeight: MAX_HEIGHT, alignItems: 'center' },
+  area: { flexGrow: 1, minHeight: MIN_HEIGHT, alignItems: 'center' },
   // Absolute, so that the content never changes the height that it is sized from.
   frame: {
     position: 'absolute',
