@@ -1,7 +1,7 @@
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Sprout from 'lucide-react-native/icons/sprout';
-import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
+import Trees from 'lucide-react-native/icons/trees';
 import type { Effort, Priority } from '@/core/domain/task';
 import type { IconComponent } from '@/ui/components/icon';
 
@@ -9,7 +9,7 @@ export const EFFORT_ICONS: Record<Effort, IconComponent> = {
   tiny: Leaf,
   small: Sprout,
   medium: Flower2,
-  large: TreeDeciduous,
+  large: Trees,
 };
 
 export const EFFORT_LABELS: Record<Effort, string> = {
