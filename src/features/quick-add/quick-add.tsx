@@ -92,6 +92,7 @@ const useStyles = createStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    marginRight: spacing.xs,
     paddingVertical: spacing.xs,
     fontFamily: typography.bodyMedium.fontFamily,
     fontSize: typography.bodyMedium.fontSize,
