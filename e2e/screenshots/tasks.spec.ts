@@ -10,6 +10,8 @@ async function openTasks(page: Page, scenario: 'typical' | 'empty' = 'typical') 
 test('tasks by due date', async ({ page }) => {
   await openTasks(page);
   await captureScreen(page, 'tasks-all');
+  // The first scroll stops at the estimated end of the list.
+  await scrollList(page, 2000);
   await scrollList(page, 2000);
   await captureScreen(page, 'tasks-all-scrolled');
 });
