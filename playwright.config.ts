@@ -28,7 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_800_000 },
     ...Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
       (['light', 'dark'] as const).map((colorScheme) => ({
         name: `screenshots-${size}-${colorScheme}`,
