@@ -36,7 +36,8 @@ export function PetStage({ response, skyTime }: PetStageProps): ReactElement {
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 0, height: MAX_HEIGHT });
   const contentWidth = useWindowDimensions().width - 2 * spacing.screen;
-  const maxHeight = Math.min(contentWidth * MAX_HEIGHT_RATIO, MAX_HEIGHT);
+  const sceneHeightLimit = Math.max(contentWidth * MAX_HEIGHT_RATIO, MIN_SCENE_HEIGHT);
+  const maxHeight = Math.min(sceneHeightLimit, MAX_HEIGHT);
   const { speech, ...petProps } = response;
   const sceneWidth = Math.max(height * SCENE_ASPECT_RATIO, width);
   return (
