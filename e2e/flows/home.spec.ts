@@ -1,5 +1,5 @@
 import { scaleText } from '../support/accessibility';
-import { expect, openApp, relaunchApp, test } from '../support/app';
+import { expect, openApp, pressDevControls, relaunchApp, test } from '../support/app';
 import { addTask, getCheckbox, getRow, scrollList, swipeRow } from '../support/task-rows';
 
 test('tasks are added, completed, undone, swiped and edited, and survive a relaunch', async ({
@@ -67,6 +67,16 @@ test('quick add keeps its text while it is scrolled far off screen', async ({ pa
   await field.fill('Buy apric');
   await scrollList(page, 6000);
   await scrollList(page, -6000);
+  await expect(field).toHaveValue('Buy apric');
+});
+
+test('quick add keeps its text when the list shrinks while it is off screen', async ({ page }) => {
+  await openApp(page, 'many-due-today');
+  const field = page.getByRole('textbox', { name: 'Add a task' });
+  await field.fill('Buy apric');
+  await scrollList(page, 6000);
+  await pressDevControls(page, '+1 day');
+  await expect(page.getByRole('heading', { name: 'From earlier' })).toBeAttached();
   await expect(field).toHaveValue('Buy apric');
 });
 
